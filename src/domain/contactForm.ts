@@ -79,9 +79,11 @@ export function formatPhoneNumber(phoneE164: string): string {
 function parsePhone(text: string): PhoneResult {
   if (countCharacters(text) === 0) return { isValid: false, error: 'empty' };
 
-  const phoneNumber = parsePhoneNumberFromString(normalizePastedText(text), DEFAULT_COUNTRY);
+  const normalizedText = normalizePastedText(text);
+  const phoneNumber = parsePhoneNumberFromString(normalizedText, DEFAULT_COUNTRY);
+  if (!phoneNumber) return { isValid: false, error: findLengthError(normalizedText) ?? 'invalid' };
   // The library reads a second number after a comma as an extension, and E.164 would drop it.
-  if (!phoneNumber || phoneNumber.ext) return { isValid: false, error: 'invalid' };
+  if (phoneNumber.ext) return { isValid: false, error: 'invalid' };
 
   const error = findPhoneError(phoneNumber);
   return error ? { isValid: false, error } : { isValid: true, phoneE164: phoneNumber.number };
@@ -92,7 +94,7 @@ function normalizePastedText(text: string): string {
   return removeInvisibleCharacters(text)
     .normalize('NFKC')
     .replace(/%2B/gi, '+')
-    .replace(/%20/g, ' ');
+    .replace(/%20|\t/g, ' ');
 }
 
 function findPhoneError(phoneNumber: PhoneNumber): PhoneError | null {
@@ -103,10 +105,14 @@ function findPhoneError(phoneNumber: PhoneNumber): PhoneError | null {
   if (isSpanishNumber(phoneNumber) && SHORT_CODE.test(phoneNumber.nationalNumber)) {
     return 'short_code';
   }
-  const lengthError = validatePhoneNumberLength(phoneNumber.number);
+  return findLengthError(phoneNumber.number) ?? 'invalid';
+}
+
+function findLengthError(text: string): PhoneError | null {
+  const lengthError = validatePhoneNumberLength(text, DEFAULT_COUNTRY);
   if (lengthError === 'TOO_SHORT') return 'too_short';
   if (lengthError === 'TOO_LONG') return 'too_long';
-  return 'invalid';
+  return null;
 }
 
 function isSpanishNumber(phoneNumber: PhoneNumber): boolean {

@@ -6,7 +6,7 @@ const WORD_END = "(?![a-z0-9à-ÿºª°'’])";
 
 /** Abbreviations that have one meaning anywhere in a query. */
 const ABBREVIATIONS = {
-  Calle: 'c/|cl/',
+  Calle: 'cl?/\\.?',
   Avenida: `av/|avda?${WORD_END}[./]?`,
   Plaza: `(?:pza|plza|pz)${WORD_END}[./]?`,
   Paseo: `p\\.?[º°]\\.?|pso${WORD_END}\\.?`,
@@ -52,10 +52,10 @@ const UNIT_START = [
   // "3B" and "3 izq."
   `\\d{1,2}[ -]?(?:${SIDE}|[a-z])${WORD_END}`,
 ].join('|');
-/** After a comma, a door must fill its part of the address: "A Coruña" is a city. */
-const UNIT_DOOR = `[ -]*(?:${DOOR}|centro${WORD_END})|, ?${DOOR}(?=,|$| \\d{5})`;
+/** After a comma, "Centro" is a district, and "A" or "O" can start a town: "A Coruña". */
+const UNIT_DOOR = `[ -]*(?:${DOOR}|centro${WORD_END})|, ?(?![ao] \\D)${DOOR}`;
 const UNITS = `(?:[ ,.–-]+(?:${UNIT_START})\\.?(?:${UNIT_DOOR})*)+`;
-const HOUSE_NUMBER = `(?:\\d{1,4}(?: ?(?:bis|[a-z]))?|s/n)${WORD_END}`;
+const HOUSE_NUMBER = `(?:\\d{1,4}(?:-\\d{1,4})?(?: ?(?:bis|[a-z]))?|s/n)${WORD_END}`;
 /** A number directly after "Calle" or "Avenida" is the street's name and not a house number. */
 const STREET_WORD = '(?:^| )(?!calle |avenida )[^ ]+[ ,]';
 
