@@ -2,7 +2,7 @@
 import type { Clock } from '../../src/ports/Clock';
 
 /** Enough microtask turns for a chain of awaited fake operations to finish. */
-const MICROTASK_TURN_COUNT = 40;
+const MICROTASK_TURN_COUNT = 60;
 
 interface Timer {
   dueAtMs: number;
@@ -64,6 +64,10 @@ export class FakeClock implements Clock {
   /** Changes the phone's clock, which leaves monotonic time as it is. */
   shiftWallTime(offsetMs: number): void {
     this.wallOffsetMs += offsetMs;
+  }
+
+  cancelAllTimers(): void {
+    this.timers.clear();
   }
 
   private findDueTimer(targetMs: number): Timer | null {

@@ -1,0 +1,83 @@
+// Keeps the process alive during a walk, and keeps a warning scheduled for the case that it dies.
+import type { i18n as I18n } from 'i18next';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { HEARTBEAT_INTERVAL_MS, WATCHDOG_DELAY_MS } from '../domain/thresholds';
+import { isWalkRunning, type WalkState } from '../domain/walkState';
+import { runBestEffort } from '../helpers/runBestEffort';
+import type { Ports } from '../ports';
+import type { BackgroundTaskText } from '../ports/BackgroundTask';
+import type { PhoneSetupService } from './PhoneSetupService';
+import { getBackgroundTaskText, getWatchdogText } from './walkNotifications';
+import type { WalkStore } from './walkStore';
+
+export class BackgroundService {
+  readonly store = createStore(() => ({ hasStartFailed: false }));
+  /** Null while the task is not running. */
+  private taskText: BackgroundTaskText | null = null;
+  private watchdog: { scheduledAtMs: number; language: string } | null = null;
+
+  constructor(
+    private readonly ports: Ports,
+    private readonly i18n: I18n,
+    private readonly phoneSetup: PhoneSetupService,
+    private readonly walkStore: WalkStore,
+  ) {
+    walkStore.subscribe(() => this.update());
+    i18n.on('languageChanged', () => this.update());
+    phoneSetup.store.subscribe(({ isInForeground }) => {
+      if (isInForeground && this.store.getState().hasStartFailed) this.retryStart();
+    });
+  }
+
+  retryStart(): void {
+    this.store.setState({ hasStartFailed: false });
+    this.update();
+  }
+
+  private update(): void {
+    const { walk } = this.walkStore.getState();
+    if (!isWalkRunning(walk)) return this.stop();
+    this.updateTask(getBackgroundTaskText(this.i18n.t, walk));
+    this.postponeWatchdog(walk);
+  }
+
+  private updateTask(text: BackgroundTaskText): void {
+    if (!this.taskText) return void this.startTask(text);
+    if (shallow(text, this.taskText)) return;
+    this.taskText = text;
+    runBestEffort(() => this.ports.backgroundTask.update(text));
+  }
+
+  private async startTask(text: BackgroundTaskText): Promise<void> {
+    const hasPermission = this.phoneSetup.store.getState().permissions.location === 'granted';
+    if (!hasPermission || this.store.getState().hasStartFailed) return;
+    this.taskText = text;
+    try {
+      await this.ports.backgroundTask.start(text);
+    } catch {
+      this.taskText = null;
+      this.store.setState({ hasStartFailed: true });
+    }
+  }
+
+  private postponeWatchdog({ updatedAtMs }: WalkState): void {
+    const { language, t } = this.i18n;
+    const isCurrent =
+      this.watchdog?.language === language &&
+      updatedAtMs - this.watchdog.scheduledAtMs < HEARTBEAT_INTERVAL_MS;
+    if (isCurrent) return;
+    this.watchdog = { scheduledAtMs: updatedAtMs, language };
+    runBestEffort(() =>
+      this.ports.notifier.schedule('monitoring_stopped', getWatchdogText(t), WATCHDOG_DELAY_MS),
+    );
+  }
+
+  private stop(): void {
+    if (this.watchdog) runBestEffort(() => this.ports.notifier.cancel('monitoring_stopped'));
+    if (this.taskText) runBestEffort(() => this.ports.backgroundTask.stop());
+    this.watchdog = null;
+    this.taskText = null;
+    this.store.setState({ hasStartFailed: false });
+  }
+}

@@ -1,0 +1,43 @@
+// Favourite routes, stored as a summary and a separate path so that lists read no full paths.
+import * as v from 'valibot';
+import {
+  geoPointSchema,
+  type FavoriteRoute,
+  type GeoPoint,
+  type RouteSummary,
+} from '../domain/records';
+import { ROUTES } from './collections';
+import type { RecordStore } from './RecordStore';
+
+const pointsSchema = v.pipe(v.array(geoPointSchema), v.nonEmpty());
+
+function getPointsKey(routeId: string): string {
+  return `routePoints/${routeId}`;
+}
+
+export class RouteRepository {
+  constructor(private readonly records: RecordStore) {}
+
+  add({ points, ...summary }: FavoriteRoute): Promise<void> {
+    return this.records.write({
+      [ROUTES.getKey(summary)]: summary,
+      [getPointsKey(summary.id)]: points,
+    });
+  }
+
+  update(summary: RouteSummary): Promise<void> {
+    return this.records.write({ [ROUTES.getKey(summary)]: summary });
+  }
+
+  delete(summary: RouteSummary): Promise<void> {
+    return this.records.write({ [ROUTES.getKey(summary)]: null, [getPointsKey(summary.id)]: null });
+  }
+
+  async readSummaries(): Promise<RouteSummary[]> {
+    return this.records.readMany(await this.records.listKeys(ROUTES.prefix), ROUTES.schema);
+  }
+
+  readPoints(routeId: string): Promise<GeoPoint[] | null> {
+    return this.records.read(getPointsKey(routeId), pointsSchema);
+  }
+}
