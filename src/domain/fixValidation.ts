@@ -1,5 +1,5 @@
 // Drops invalid fixes, and moves the timestamps of the others onto the monotonic clock.
-import type { Fix, RawFix } from './fix';
+import type { Fix, MeasuredPoint, RawFix } from './fix';
 import { CLOCK_RESYNC_DURATION_MS, TIMESTAMP_TOLERANCE_MS } from './thresholds';
 
 export interface FixTimeline {
@@ -26,9 +26,10 @@ export function validateFix(
   rawFix: RawFix,
   nowMs: number,
 ): { timeline: FixTimeline; fix: Fix | null } {
-  if (!hasValidValues(rawFix) || rawFix.timestampMs === previousTimeline.lastTimestampMs) {
-    return { timeline: previousTimeline, fix: null };
-  }
+  const isNewTimestamp =
+    Number.isFinite(rawFix.timestampMs) && rawFix.timestampMs !== previousTimeline.lastTimestampMs;
+  if (!isValidPoint(rawFix) || !isNewTimestamp) return { timeline: previousTimeline, fix: null };
+
   const timeline = synchronizeOffset(previousTimeline, nowMs - rawFix.timestampMs, nowMs);
   const timeMs = Math.min(nowMs, rawFix.timestampMs + timeline.offsetMs);
   if (timeMs <= timeline.lastTimeMs) return { timeline, fix: null };
@@ -41,9 +42,9 @@ export function validateFix(
   };
 }
 
-function hasValidValues({ lat, lng, accuracyM, timestampMs }: RawFix): boolean {
+export function isValidPoint({ lat, lng, accuracyM }: MeasuredPoint): boolean {
   return (
-    [lat, lng, accuracyM, timestampMs].every(Number.isFinite) &&
+    [lat, lng, accuracyM].every(Number.isFinite) &&
     Math.abs(lat) <= 90 &&
     Math.abs(lng) <= 180 &&
     (lat !== 0 || lng !== 0) &&
