@@ -11,13 +11,23 @@ import type { GeoPoint } from './records';
 import { simplifyPath } from './simplifyPath';
 import {
   GUIDE_CORRIDOR_M,
-  LOOP_MAX_COMPLETION_RATIO,
+  GUIDE_TOLERANCE_RATIO,
   LOOP_MIN_COMPLETION_RATIO,
   LOOP_MIN_REMAINING_M,
   LOOP_PASS_RADIUS_M,
+  MAX_LAP_RADIUS_M,
   NOISE_TOLERANCE_M,
+  WALK_TOLERANCE_RATIO,
   WINDING_LENGTH_RATIO,
 } from './thresholds';
+
+const PLANAR_ORIGIN: PlanarPoint = { x: 0, y: 0 };
+
+interface LoopMeasurement {
+  lengthM: number;
+  /** How many times the path comes back within the lap radius of the route's end. */
+  lapCount: number;
+}
 
 export interface Guide {
   routeId: string;
@@ -28,8 +38,8 @@ export interface Guide {
   lengthM: number;
   /** True when the straight-line distance to the end says little about progress. */
   isWinding: boolean;
-  /** For a loop, the denoised distance to walk before arrival counts. Otherwise null. */
-  loopDistanceM: number | null;
+  /** Null unless the route passes by its end before it ends there. */
+  loop: (LoopMeasurement & { lapRadiusM: number }) | null;
 }
 
 export function createGuide(routeId: string, points: GeoPoint[]): Guide {
@@ -45,7 +55,7 @@ export function createGuide(routeId: string, points: GeoPoint[]): Guide {
     planarPoints: points.map(point => projectPoint(end, point)),
     lengthM,
     isWinding: lengthM > WINDING_LENGTH_RATIO * getDistanceM(start, end),
-    loopDistanceM: getLoopDistanceM(removeNoise(points), end),
+    loop: hasEarlyPass(points, end) ? createLoop(points, end) : null,
   };
 }
 
@@ -59,46 +69,73 @@ export function isNearGuide(guide: Guide, point: GeoPoint): boolean {
 }
 
 export function isLoop(guide: Guide | null): boolean {
-  return guide !== null && guide.loopDistanceM !== null;
+  return guide !== null && guide.loop !== null;
 }
 
-/** Returns true when `guide` is a loop that `walkedPoints` are too short to have completed. */
+/**
+ * Returns true when `guide` is a loop of which `walkedPoints` lack a lap or too much length.
+ * Length alone cannot tell the last of many laps from the one before it.
+ */
 export function isLoopIncomplete(guide: Guide | null, walkedPoints: GeoPoint[]): boolean {
-  if (!guide || guide.loopDistanceM === null) return false;
-  return getPathLengthM(removeNoise(walkedPoints)) < guide.loopDistanceM;
+  if (!guide?.loop) return false;
+  const { lapCount, lengthM, lapRadiusM } = guide.loop;
+  const walked = measureLoop(walkedPoints, guide.end, lapRadiusM, WALK_TOLERANCE_RATIO);
+  return walked.lapCount < lapCount || walked.lengthM < LOOP_MIN_COMPLETION_RATIO * lengthM;
 }
 
-/** GPS noise lengthens a path, by a different amount on each walk, so lengths compare without it. */
-function removeNoise(points: GeoPoint[]): GeoPoint[] {
-  return simplifyPath(points, { toleranceM: NOISE_TOLERANCE_M });
-}
-
-/** With many laps the minimum ratio falls before the last lap, so half of that lap is required. */
-function getLoopDistanceM(points: GeoPoint[], end: GeoPoint): number | null {
-  const lastLapM = findLastLapLengthM(points, end);
-  if (lastLapM === null) return null;
-  const lengthM = getPathLengthM(points);
-  return Math.max(
-    LOOP_MIN_COMPLETION_RATIO * lengthM,
-    Math.min(LOOP_MAX_COMPLETION_RATIO * lengthM, lengthM - lastLapM / 2),
-  );
-}
-
-/** Returns the length left at the route's last early pass by `end`, or null with no such pass. */
-function findLastLapLengthM(points: GeoPoint[], end: GeoPoint): number | null {
-  const origin = { x: 0, y: 0 };
-  let segmentEnd = origin;
+/** Returns true when the path passes by `end` with more than LOOP_MIN_REMAINING_M left. */
+function hasEarlyPass(points: GeoPoint[], end: GeoPoint): boolean {
+  let segmentEnd = PLANAR_ORIGIN;
   let lengthAfterSegmentM = 0;
-
-  for (const point of [...points].reverse()) {
+  // Simplified, so that drift during a wait at the end does not count as length left.
+  for (const point of [...simplifyPath(points, { toleranceM: NOISE_TOLERANCE_M })].reverse()) {
     const segmentStart = projectPoint(end, point);
-    const nearestPoint = findNearestSegmentPoint(origin, segmentStart, segmentEnd);
+    const nearestPoint = findNearestSegmentPoint(PLANAR_ORIGIN, segmentStart, segmentEnd);
     const remainingM = lengthAfterSegmentM + getPlanarDistanceM(nearestPoint, segmentEnd);
-    const isPass = getPlanarDistanceM(origin, nearestPoint) <= LOOP_PASS_RADIUS_M;
-    if (isPass && remainingM > LOOP_MIN_REMAINING_M) return remainingM;
+    const isPass = getPlanarDistanceM(PLANAR_ORIGIN, nearestPoint) <= LOOP_PASS_RADIUS_M;
+    if (isPass && remainingM > LOOP_MIN_REMAINING_M) return true;
 
     lengthAfterSegmentM += getPlanarDistanceM(segmentStart, segmentEnd);
     segmentEnd = segmentStart;
   }
-  return null;
+  return false;
+}
+
+function createLoop(points: GeoPoint[], end: GeoPoint): Guide['loop'] {
+  const maxDistanceM = Math.max(...points.map(point => getDistanceM(point, end)));
+  const lapRadiusM = Math.min(MAX_LAP_RADIUS_M, maxDistanceM / 2);
+  return { ...measureLoop(points, end, lapRadiusM, GUIDE_TOLERANCE_RATIO), lapRadiusM };
+}
+
+/**
+ * Ignores movement under `toleranceRatio` of `lapRadiusM`, since GPS noise adds length and crosses
+ * the radius. A guide has a larger tolerance than a walk, so a complete walk measures no less.
+ */
+function measureLoop(
+  points: GeoPoint[],
+  end: GeoPoint,
+  lapRadiusM: number,
+  toleranceRatio: number,
+): LoopMeasurement {
+  const toleranceM = toleranceRatio * lapRadiusM;
+  const planarPoints = points.map(point => projectPoint(end, point));
+  return {
+    lengthM: getPathLengthM(simplifyPath(points, { toleranceM })),
+    lapCount: countReturns(planarPoints, lapRadiusM - toleranceM, lapRadiusM + toleranceM),
+  };
+}
+
+/** Counts the times that `path` gets from beyond `outerRadiusM` to within `innerRadiusM`. */
+function countReturns(path: PlanarPoint[], innerRadiusM: number, outerRadiusM: number): number {
+  let returnCount = 0;
+  let isOutside = false;
+  path.forEach((point, index) => {
+    const nearestPoint = findNearestSegmentPoint(PLANAR_ORIGIN, path[index - 1] ?? point, point);
+    if (isOutside && getPlanarDistanceM(PLANAR_ORIGIN, nearestPoint) <= innerRadiusM) {
+      returnCount++;
+      isOutside = false;
+    }
+    if (getPlanarDistanceM(PLANAR_ORIGIN, point) > outerRadiusM) isOutside = true;
+  });
+  return returnCount;
 }

@@ -48,6 +48,7 @@ export function filterJumps(
   };
 }
 
+/** Speed catches the smaller glitches, each of which would add twice its size to the distance. */
 function isJump(from: Fix, to: Fix): boolean {
   const distanceM = getDistanceM(from, to);
   const speedMps = distanceM / ((to.timeMs - from.timeMs) / SECOND_MS);

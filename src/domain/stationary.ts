@@ -1,7 +1,12 @@
 // Decides whether a window of fixes shows a standstill, despite GPS drift.
 import type { Fix } from './fix';
 import { getDistanceM, getPlanarDistanceM, projectPoint, type PlanarPoint } from './geometry';
-import { JUMP_DISTANCE_M, STATIONARY_BUCKET_COUNT, STATIONARY_RADIUS_M } from './thresholds';
+import {
+  JUMP_DISTANCE_M,
+  SAMPLE_INTERVAL_MS,
+  STATIONARY_BUCKET_COUNT,
+  STATIONARY_RADIUS_M,
+} from './thresholds';
 
 /** Returns the last of `fixes` at or before `startMs`, and all later ones. */
 export function getFixWindow(fixes: Fix[], startMs: number): Fix[] {
@@ -19,6 +24,8 @@ export function isStationary(fixes: Fix[], nowMs: number, windowMs: number): boo
   const oldestFix = windowFixes[0];
   const newestFix = windowFixes[windowFixes.length - 1];
   if (!oldestFix || !newestFix) return false;
+  // Fixes must span the window, or a walk with a late first fix is judged on seconds of data.
+  if (oldestFix.timeMs > startMs + SAMPLE_INTERVAL_MS) return false;
 
   const radiusM = Math.max(STATIONARY_RADIUS_M, getMedian(windowFixes.map(fix => fix.accuracyM)));
   if (getDistanceM(oldestFix, newestFix) >= radiusM) return false;
@@ -27,7 +34,18 @@ export function isStationary(fixes: Fix[], nowMs: number, windowMs: number): boo
   const medians = splitIntoBuckets(nearbyFixes, startMs, windowMs).map(bucket =>
     getMedianPoint(bucket.map(fix => projectPoint(newestFix, fix))),
   );
-  return medians.every(from => medians.every(to => getPlanarDistanceM(from, to) < radiusM));
+  if (medians.length < STATIONARY_BUCKET_COUNT) return isClustered(medians, radiusM);
+  // With every bucket present, one may be an outlier: a reflected signal drifts for that long.
+  return medians.some(outlier =>
+    isClustered(
+      medians.filter(median => median !== outlier),
+      radiusM,
+    ),
+  );
+}
+
+function isClustered(points: PlanarPoint[], radiusM: number): boolean {
+  return points.every(from => points.every(to => getPlanarDistanceM(from, to) < radiusM));
 }
 
 /** Groups `fixes` into STATIONARY_BUCKET_COUNT equal time spans, leaving out the empty ones. */

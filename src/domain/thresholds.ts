@@ -14,8 +14,8 @@ export const SAMPLE_INTERVAL_TOLERANCE_MS = 100;
 export const SAMPLE_DISTANCE_M = 10;
 export const USABLE_ACCURACY_M = 50;
 export const JUMP_DISTANCE_M = 100;
-export const FAST_JUMP_DISTANCE_M = 30;
-export const FAST_JUMP_SPEED_MPS = 8;
+export const FAST_JUMP_DISTANCE_M = 20;
+export const FAST_JUMP_SPEED_MPS = 5;
 export const MIN_DISTANCE_STEP_M = 10;
 export const MAX_MAP_POINT_COUNT = 1000;
 
@@ -53,8 +53,10 @@ export const WINDING_LENGTH_RATIO = 1.5;
 export const LOOP_PASS_RADIUS_M = 50;
 export const LOOP_MIN_REMAINING_M = 100;
 export const LOOP_MIN_COMPLETION_RATIO = 0.9;
-export const LOOP_MAX_COMPLETION_RATIO = 0.97;
 export const NOISE_TOLERANCE_M = 15;
+export const MAX_LAP_RADIUS_M = 80;
+export const GUIDE_TOLERANCE_RATIO = 0.5;
+export const WALK_TOLERANCE_RATIO = 0.35;
 
 // Check-in and escalation
 export const COUNTDOWN_MS = 30 * SECOND_MS;

@@ -12,6 +12,7 @@ import {
 import { EMPTY_PATH, extendPath, type WalkedPath } from './walkedPath';
 
 export interface Track {
+  /** The last usable fix that sampling kept. Inaccurate ones never take a usable fix's turn. */
   lastSample: Fix | null;
   /** The position to draw: the newest fix that is accepted, or too inaccurate to be filtered. */
   displayFix: Fix | null;
@@ -32,10 +33,9 @@ export const EMPTY_TRACK: Track = {
 };
 
 export function addFix(track: Track, fix: Fix): { track: Track; acceptedFixes: Fix[] } {
-  if (!isSampleDue(track.lastSample, fix)) return { track, acceptedFixes: [] };
-  if (!isUsableFix(fix)) {
-    return { track: { ...track, lastSample: fix, displayFix: fix }, acceptedFixes: [] };
-  }
+  const previousSample = isUsableFix(fix) ? track.lastSample : track.displayFix;
+  if (!isSampleDue(previousSample, fix)) return { track, acceptedFixes: [] };
+  if (!isUsableFix(fix)) return { track: { ...track, displayFix: fix }, acceptedFixes: [] };
 
   const { filter, acceptedFixes } = filterJumps(track.jumpFilter, fix);
   const windowStartMs = fix.timeMs - STATIONARY_WINDOW_MS.relaxed;
