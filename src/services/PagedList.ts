@@ -32,15 +32,16 @@ export class PagedList<T> {
       this.unreadKeys = keys.reverse();
       await this.appendPage();
     } catch {
-      if (loadNumber === this.loadNumber) this.store.setState({ status: 'failed' });
+      this.reportFailure(loadNumber);
     }
   }
 
   async loadNextPage(): Promise<void> {
     if (this.isLoadingPage || this.store.getState().status !== 'ready') return;
     if (this.unreadKeys.length === 0) return;
+    const { loadNumber } = this;
     this.isLoadingPage = true;
-    await this.appendPage().catch(() => this.store.setState({ status: 'failed' }));
+    await this.appendPage().catch(() => this.reportFailure(loadNumber));
     this.isLoadingPage = false;
   }
 
@@ -74,6 +75,10 @@ export class PagedList<T> {
     // A page of only unreadable records would leave the list with nothing to scroll to.
     if (page.length === 0 && this.unreadKeys.length > 0) return this.appendPage();
     this.store.setState(({ items }) => ({ status: 'ready', items: [...items, ...page] }));
+  }
+
+  private reportFailure(loadNumber: number): void {
+    if (loadNumber === this.loadNumber) this.store.setState({ status: 'failed' });
   }
 
   private isSame(left: T, right: T): boolean {

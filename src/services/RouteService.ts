@@ -1,6 +1,8 @@
 // Saves, reads, renames and deletes favourite routes. Each change rejects when its write fails.
-import { createFavoriteRoute } from '../domain/favoriteRoute';
+import { canSavePath, createFavoriteRoute } from '../domain/favoriteRoute';
 import type { FavoriteRoute, RouteSummary } from '../domain/records';
+import { parseName } from '../domain/text';
+import { MAX_ROUTE_NAME_LENGTH } from '../domain/thresholds';
 import { toIsoTime } from '../helpers/isoTime';
 import { runBestEffort } from '../helpers/runBestEffort';
 import type { Clock } from '../ports/Clock';
@@ -20,10 +22,11 @@ export class RouteService {
   async saveCurrentWalk(name: string): Promise<void> {
     const walk = this.monitor.getWalk();
     if (!walk?.ending) return;
+    if (!canSavePath(walk.track.path)) throw new Error(`Walk ${walk.id} is too short to save.`);
     await this.repository.add(
       createFavoriteRoute(walk.track.path, {
         id: walk.id,
-        name,
+        name: requireRouteName(name),
         destination: walk.destination,
         createdAt: toIsoTime(walk.ending.endedAtWallMs),
       }),
@@ -38,8 +41,7 @@ export class RouteService {
   }
 
   async renameRoute(summary: RouteSummary, name: string): Promise<RouteSummary> {
-    const renamedSummary = { ...summary, name };
-    await this.repository.update(renamedSummary);
+    const renamedSummary = await this.repository.update(summary, { name: requireRouteName(name) });
     this.list.replaceItem(renamedSummary);
     return renamedSummary;
   }
@@ -49,8 +51,16 @@ export class RouteService {
     this.list.removeItem(summary);
   }
 
-  markUsed({ points, ...summary }: FavoriteRoute): void {
+  markUsed(summary: RouteSummary): void {
     const lastUsedAt = toIsoTime(this.clock.getWallTimeMs());
-    runBestEffort(() => this.repository.update({ ...summary, lastUsedAt }));
+    runBestEffort(async () => {
+      this.list.replaceItem(await this.repository.update(summary, { lastUsedAt }));
+    });
   }
+}
+
+function requireRouteName(text: string): string {
+  const result = parseName(text, MAX_ROUTE_NAME_LENGTH);
+  if (!result.isValid) throw new Error(`The route name is invalid: ${result.error}.`);
+  return result.name;
 }

@@ -37,7 +37,7 @@ export class RecordStore {
           const text = this.pendingChanges.has(key) ? this.getPendingText(key) : storedTexts[key];
           if (text === null || text === undefined) continue;
           const decoded = decodeRecord(text, schema);
-          if (decoded.problem) await this.quarantineRecord(key, text, decoded.problem);
+          if (decoded.problem) this.quarantineRecord(key, text, decoded.problem);
           else records.push(decoded.record);
         }
       }
@@ -63,13 +63,18 @@ export class RecordStore {
   write(changes: RecordChanges): Promise<void> {
     return this.enqueue(async () => {
       await this.flushPendingChanges();
-      await this.applyChanges(Object.entries(changes));
+      await this.applyChanges(listChanges(changes));
     });
   }
 
   /** Never rejects: after a failure, reads still see `changes` and each later write retries them. */
-  async writeInBackground(changes: RecordChanges): Promise<void> {
-    for (const [key, record] of Object.entries(changes)) this.pendingChanges.set(key, record);
+  writeInBackground(changes: RecordChanges): Promise<void> {
+    for (const [key, record] of listChanges(changes)) this.pendingChanges.set(key, record);
+    return this.retryPendingChanges();
+  }
+
+  /** Stores the background changes that are not stored yet. Never rejects. */
+  async retryPendingChanges(): Promise<void> {
     try {
       await this.enqueue(() => this.flushPendingChanges());
     } catch {
@@ -119,18 +124,25 @@ export class RecordStore {
   }
 
   /**
-   * Copies an unreadable record aside, so that a later write to `key` cannot destroy it. A record
-   * of a newer version also stays at `key`, where that version will find it.
+   * Copies an unreadable record aside. The copy is a pending change, so no later write to `key` is
+   * stored without it. A record of a newer version also stays at `key`, for that version to find.
    */
-  private async quarantineRecord(key: string, text: string, problem: ReadProblem): Promise<void> {
+  private quarantineRecord(key: string, text: string, problem: ReadProblem): void {
+    this.pendingChanges.set(UNREADABLE_KEY_PREFIX + key, { text });
+    if (problem === 'corrupt') this.pendingChanges.set(key, null);
+    void this.retryPendingChanges();
     this.store.setState({ readProblem: problem });
-    try {
-      await this.keyValueStore.setMany({ [UNREADABLE_KEY_PREFIX + key]: text });
-      if (problem === 'corrupt') await this.keyValueStore.removeMany([key]);
-    } catch {
-      // The record stays at `key`, and the next read tries again. The other records still load.
-    }
   }
+}
+
+/** A deletion also deletes the key's quarantined copy, which may hold a number or positions. */
+function listChanges(changes: RecordChanges): [string, object | null][] {
+  const entries = Object.entries(changes);
+  const deletedKeys = entries.filter(([, record]) => !record).map(([key]) => key);
+  return [
+    ...entries,
+    ...deletedKeys.map((key): [string, null] => [UNREADABLE_KEY_PREFIX + key, null]),
+  ];
 }
 
 function splitIntoBatches(keys: string[]): string[][] {

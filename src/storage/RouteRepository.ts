@@ -25,8 +25,14 @@ export class RouteRepository {
     });
   }
 
-  update(summary: RouteSummary): Promise<void> {
-    return this.records.write({ [ROUTES.getKey(summary)]: summary });
+  /** Applies `changes` to the stored summary, since `summary` may be out of date. */
+  async update(summary: RouteSummary, changes: Partial<RouteSummary>): Promise<RouteSummary> {
+    const key = ROUTES.getKey(summary);
+    const storedSummary = await this.records.read(key, ROUTES.schema);
+    if (!storedSummary) throw new Error(`Route ${summary.id} is not stored.`);
+    const updatedSummary = { ...storedSummary, ...changes };
+    await this.records.write({ [key]: updatedSummary });
+    return updatedSummary;
   }
 
   delete(summary: RouteSummary): Promise<void> {

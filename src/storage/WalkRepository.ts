@@ -69,6 +69,7 @@ export class WalkRepository {
     for (const key of listChunkKeys(walk.id, this.pointCount)) changes[key] = null;
     changes[CURRENT_WALK_KEY] = null;
     this.pointCount = 0;
+    this.lastChunk = [];
     void this.records.writeInBackground(changes);
   }
 }
