@@ -1,7 +1,7 @@
 // The real services on fake ports, with a walker who produces one fix a second.
 import type { GenericSchema } from 'valibot';
 import type { PlanarPoint } from '../src/domain/geometry';
-import { getWalkPhase, type WalkPhase } from '../src/domain/walkState';
+import { getWalkPhase, type WalkPhase, type WalkState } from '../src/domain/walkState';
 import { createServices, type Services } from '../src/services/createServices';
 import { CHECK_INS, INCIDENTS } from '../src/storage/collections';
 import { RecordStore } from '../src/storage/RecordStore';
@@ -35,6 +35,28 @@ export async function launchPhone(options: TestPhoneOptions = {}): Promise<TestP
   return phone;
 }
 
+/** Launches the app and starts a free walk, at monotonic time 0. */
+export async function startWalk(options: TestPhoneOptions = {}): Promise<TestPhone> {
+  const phone = await launchPhone(options);
+  await phone.services.starter.startFreeWalk();
+  await phone.wait(0);
+  return phone;
+}
+
+/** Starts a free walk and stands still until the prompt opens, at 120 s. */
+export async function startCheckIn(options: TestPhoneOptions = {}): Promise<TestPhone> {
+  const phone = await startWalk(options);
+  await phone.standStill(120);
+  return phone;
+}
+
+/** Lets the first check-in time out, at 150 s. */
+export async function startEscalation(options: TestPhoneOptions = {}): Promise<TestPhone> {
+  const phone = await startCheckIn(options);
+  await phone.standStill(30);
+  return phone;
+}
+
 export class TestPhone {
   services: Services;
   /** Meters east and north of ORIGIN. */
@@ -47,6 +69,28 @@ export class TestPhone {
   getPhase(): WalkPhase | null {
     const walk = this.services.monitor.getWalk();
     return walk && getWalkPhase(walk);
+  }
+
+  /** Throws when there is no walk. */
+  getWalk(): WalkState {
+    const walk = this.services.monitor.getWalk();
+    if (!walk) throw new Error('getWalk requires a walk or its summary.');
+    return walk;
+  }
+
+  /** Returns the monotonic time of each call that was placed. */
+  getCallTimesS(): number[] {
+    return this.ports.dialer.events.flatMap(({ kind, atMs }) =>
+      kind === 'call' ? atMs / 1000 : [],
+    );
+  }
+
+  /** Opens the 112 sheet and holds its button for `seconds`. */
+  async holdEmergencyButton(seconds = 1.5): Promise<void> {
+    this.services.emergency.openSheet();
+    this.services.emergency.beginHold();
+    await this.wait(seconds);
+    this.services.emergency.endHold();
   }
 
   /** Lets `seconds` pass with no fix. */

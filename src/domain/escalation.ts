@@ -4,6 +4,7 @@ import type { CallReport } from './records';
 import {
   BACKOFF_INTERVAL_MS,
   BACKOFF_TIMEOUT_COUNT,
+  COOLDOWN_MS,
   COUNTDOWN_MS,
   EMERGENCY_CALL_START_WINDOW_MS,
   MAX_CALL_WAIT_MS,
@@ -71,11 +72,19 @@ export function recordManualCall(
   return {
     ...resolveCheckIn(state, outcome, context),
     consecutiveTimeoutCount: 0,
-    lastEmergencyHoldAtMs: target === 'emergency' ? context.nowMs : state.lastEmergencyHoldAtMs,
     escalation:
       getWalkPhase(state) === 'active'
         ? null
         : { target, isTimeout: false, startedAtWallMs, report: null, isAlarmOn: false },
+  };
+}
+
+/** The 112 call can replace a running call with no gap, so that call takes the longer wait. */
+export function recordEmergencyHold(state: WalkState, context: WalkContext): WalkState {
+  return {
+    ...recordManualCall(state, 'emergency', context),
+    lastEmergencyHoldAtMs: context.nowMs,
+    callWaitLimitMs: context.isCallActive ? MAX_EMERGENCY_CALL_WAIT_MS : null,
   };
 }
 
@@ -99,16 +108,16 @@ export function recordCallReport(
   };
 }
 
-/** Stops the alarm of an unanswered check-in, which lets check-ins resume. */
-export function silenceEscalation(state: WalkState): WalkState {
-  const { escalation } = state;
-  if (!escalation?.isAlarmOn) return state;
-  return resetTriggers({
+/** Records an action that shows she is conscious: it ends the backoff and an escalation's alarm. */
+export function recordResponse(state: WalkState): WalkState {
+  const { escalation, nextPromptAllowedAtMs, updatedAtMs } = state;
+  const nextState = {
     ...state,
-    escalation: { ...escalation, isAlarmOn: false },
     consecutiveTimeoutCount: 0,
-    nextPromptAllowedAtMs: state.updatedAtMs,
-  });
+    nextPromptAllowedAtMs: Math.min(nextPromptAllowedAtMs, updatedAtMs + COOLDOWN_MS),
+  };
+  if (!escalation?.isAlarmOn) return nextState;
+  return resetTriggers({ ...nextState, escalation: { ...escalation, isAlarmOn: false } });
 }
 
 /** Tracks phone calls. One that starts during the alarm is a response, so the alarm stays off. */
@@ -119,5 +128,12 @@ export function recordCallActivity(state: WalkState, context: WalkContext): Walk
   const sinceHoldMs = context.nowMs - (state.lastEmergencyHoldAtMs ?? -Infinity);
   const isEmergencyCall = sinceHoldMs <= EMERGENCY_CALL_START_WINDOW_MS;
   const callWaitLimitMs = isEmergencyCall ? MAX_EMERGENCY_CALL_WAIT_MS : MAX_CALL_WAIT_MS;
-  return silenceEscalation({ ...state, callWaitLimitMs });
+  const nextState = { ...state, callWaitLimitMs };
+  return isAlarmAwaitingResponse(state) ? recordResponse(nextState) : nextState;
+}
+
+/** False between a timeout and the report of its call, when a new call is the app's own. */
+export function isAlarmAwaitingResponse({ escalation }: WalkState): boolean {
+  if (!escalation?.isAlarmOn) return false;
+  return escalation.target === 'none' || escalation.report !== null;
 }

@@ -4,9 +4,11 @@ import {
   evaluateCountdown,
   recordCallActivity,
   recordCallReport,
+  recordEmergencyHold,
   recordManualCall,
-  silenceEscalation,
+  recordResponse,
 } from './escalation';
+import { isUsableFix } from './fix';
 import { hasArrived, recordProgress } from './progress';
 import { FREEZE_GAP_MS } from './thresholds';
 import { addFix } from './track';
@@ -33,7 +35,12 @@ export function reduceWalk(
       return evaluateRules(state, context);
     case 'fix': {
       const { track, acceptedFixes } = addFix(state.track, event.fix);
-      const trackedState = acceptedFixes.reduce(recordProgress, { ...state, track });
+      const lastSignalAtMs = isUsableFix(event.fix) ? event.fix.timeMs : state.lastSignalAtMs;
+      const trackedState = acceptedFixes.reduce(recordProgress, {
+        ...state,
+        track,
+        lastSignalAtMs,
+      });
       return { ...evaluateRules(trackedState, context), acceptedFixes };
     }
     case 'ok_confirmed':
@@ -52,11 +59,11 @@ export function reduceWalk(
         effect: { type: 'call_contact', useSpeakerphone: false },
       };
     case 'emergency_sheet_opened':
-      return { state: silenceEscalation(restartCountdownOnce(state, 'hasRestartedForSheet')) };
+      return { state: recordResponse(restartCountdownOnce(state, 'hasRestartedForSheet')) };
     case 'emergency_sheet_cancelled':
-      return { state: silenceEscalation(state) };
+      return { state: recordResponse(state) };
     case 'emergency_hold_completed':
-      return { state: recordManualCall(state, 'emergency', context) };
+      return { state: recordEmergencyHold(state, context) };
     case 'call_reported':
       return { state: recordCallReport(state, event.report, event.startedAtWallMs) };
     case 'pause_requested':

@@ -12,11 +12,11 @@ import type { WalkState } from './walkState';
 
 /** Returns the reason that is due at `state.updatedAtMs`. The order of the checks breaks ties. */
 export function findDueReason(state: WalkState, sensitivity: Sensitivity): CheckInReason | null {
-  const { updatedAtMs: nowMs, resetAtMs, track } = state;
+  const { updatedAtMs: nowMs, resetAtMs, lastSignalAtMs, track } = state;
   const lastUsableFixAtMs = track.lastUsableFixAtMs ?? -Infinity;
   const windowMs = STATIONARY_WINDOW_MS[sensitivity];
 
-  if (nowMs - Math.max(resetAtMs, lastUsableFixAtMs) >= GPS_LOSS_TIMEOUT_MS) return 'no_gps';
+  if (nowMs - Math.max(resetAtMs, lastSignalAtMs) >= GPS_LOSS_TIMEOUT_MS) return 'no_gps';
   if (
     nowMs - resetAtMs >= windowMs &&
     nowMs - lastUsableFixAtMs <= STATIONARY_MAX_FIX_AGE_MS &&

@@ -1,6 +1,7 @@
 // The part of a walk's state that survives a process kill, and the rules for resuming from it.
 import * as v from 'valibot';
 import { markInterrupted } from './checkIn';
+import { recordCallActivity } from './escalation';
 import type { MeasuredPoint } from './fix';
 import type { Guide } from './guide';
 import { placeSchema } from './records';
@@ -34,6 +35,8 @@ export const walkSnapshotSchema = v.object({
   countdown: v.nullable(countdownSchema),
   escalation: v.nullable(escalationSchema),
   ending: v.nullable(endingSchema),
+  callWaitLimitMs: v.nullable(v.number()),
+  lastEmergencyHoldAtMs: v.nullable(v.number()),
 });
 export type WalkSnapshot = v.InferOutput<typeof walkSnapshotSchema>;
 
@@ -53,6 +56,8 @@ export function createWalkSnapshot(state: WalkState, updatedAtWallMs: number): W
     countdown: state.countdown,
     escalation: state.escalation,
     ending: state.ending,
+    callWaitLimitMs: state.callWaitLimitMs,
+    lastEmergencyHoldAtMs: state.lastEmergencyHoldAtMs,
   };
 }
 
@@ -74,7 +79,8 @@ export function restoreWalk(
   // A loop without its guide would arrive at once, so it continues in free mode.
   const isGuideMissing = snapshot.guideRouteId !== null && guide === null;
   const destination = isGuideMissing ? null : snapshot.destination;
-  const { countdown, pauseEndsAtMs } = snapshot;
+  const { countdown } = snapshot;
+  const shiftTime = (timeMs: number | null) => (timeMs === null ? null : timeMs + shiftMs);
 
   const state: WalkState = {
     ...createWalkState(snapshot.id, { destination, guide }, context),
@@ -83,14 +89,16 @@ export function restoreWalk(
     track: { ...EMPTY_TRACK, path: points.reduce(extendPath, EMPTY_PATH) },
     nextPromptAllowedAtMs: snapshot.nextPromptAllowedAtMs + shiftMs,
     consecutiveTimeoutCount: snapshot.consecutiveTimeoutCount,
-    pauseEndsAtMs: pauseEndsAtMs === null ? null : pauseEndsAtMs + shiftMs,
+    pauseEndsAtMs: shiftTime(snapshot.pauseEndsAtMs),
     lastCheckIn: snapshot.lastCheckIn,
     countdown: countdown && { ...countdown, expiresAtMs: countdown.expiresAtMs + shiftMs },
     escalation: snapshot.escalation,
     ending: snapshot.ending,
+    callWaitLimitMs: snapshot.callWaitLimitMs,
+    lastEmergencyHoldAtMs: shiftTime(snapshot.lastEmergencyHoldAtMs),
   };
 
   if (state.ending) return state;
-  if (!isOver) return markInterrupted(state);
+  if (!isOver) return recordCallActivity(markInterrupted(state), context);
   return endWalk(state, 'interruption', { ...context, wallTimeMs: snapshot.updatedAtWallMs });
 }

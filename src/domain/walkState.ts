@@ -58,6 +58,8 @@ export interface WalkState extends WalkPlan {
   startedAtWallMs: number;
   updatedAtMs: number;
   track: Track;
+  /** The time of the newest usable fix, also of one that sampling left out of `track`. */
+  lastSignalAtMs: number;
   resetAtMs: number;
   lastProgressAtMs: number;
   minDistanceToDestM: number | null;
@@ -121,6 +123,7 @@ export function createWalkState(id: string, plan: WalkPlan, context: WalkContext
     startedAtWallMs: wallTimeMs,
     updatedAtMs: nowMs,
     track: EMPTY_TRACK,
+    lastSignalAtMs: nowMs,
     resetAtMs: nowMs,
     lastProgressAtMs: nowMs,
     minDistanceToDestM: null,

@@ -4,16 +4,20 @@ import { runBestEffort } from '../helpers/runBestEffort';
 import type { AlarmPlayer } from '../ports/AlarmPlayer';
 
 export class AlarmService {
-  private mode: AlarmMode = 'off';
+  /** Null after a failure of the player, so that the next `setMode` tries again. */
+  private mode: AlarmMode | null = 'off';
 
   constructor(private readonly player: AlarmPlayer) {}
 
   setMode(mode: AlarmMode): void {
     if (mode === this.mode) return;
-    this.mode = mode;
-    runBestEffort(() =>
-      mode === 'off' ? this.player.stop() : this.player.start({ withSound: mode === 'sound' }),
-    );
+    try {
+      if (mode === 'off') this.player.stop();
+      else this.player.start({ withSound: mode === 'sound' });
+      this.mode = mode;
+    } catch {
+      this.mode = null;
+    }
   }
 
   vibrateOnce(): void {

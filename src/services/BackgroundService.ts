@@ -15,6 +15,8 @@ export class BackgroundService {
   readonly store = createStore(() => ({ hasStartFailed: false }));
   /** Null while the task is not running. */
   private taskText: BackgroundTaskText | null = null;
+  /** Increases with each stop, so that the failure of an earlier start is ignored. */
+  private stopCount = 0;
   private watchdog: { scheduledAtMs: number; language: string } | null = null;
 
   constructor(
@@ -52,10 +54,12 @@ export class BackgroundService {
   private async startTask(text: BackgroundTaskText): Promise<void> {
     const hasPermission = this.phoneSetup.store.getState().permissions.location === 'granted';
     if (!hasPermission || this.store.getState().hasStartFailed) return;
+    const { stopCount } = this;
     this.taskText = text;
     try {
       await this.ports.backgroundTask.start(text);
     } catch {
+      if (stopCount !== this.stopCount) return;
       this.taskText = null;
       this.store.setState({ hasStartFailed: true });
     }
@@ -76,6 +80,7 @@ export class BackgroundService {
   private stop(): void {
     if (this.watchdog) runBestEffort(() => this.ports.notifier.cancel('monitoring_stopped'));
     if (this.taskText) runBestEffort(() => this.ports.backgroundTask.stop());
+    this.stopCount++;
     this.watchdog = null;
     this.taskText = null;
     this.store.setState({ hasStartFailed: false });

@@ -9,6 +9,7 @@ import { INCIDENTS } from '../storage/collections';
 import type { RecordStore } from '../storage/RecordStore';
 import type { AlarmService } from './AlarmService';
 import type { LocationService } from './LocationService';
+import { readOrDefault } from './readOrDefault';
 import type { WalkStore } from './walkStore';
 
 export const EMERGENCY_NUMBER = '112';
@@ -74,16 +75,17 @@ export class CallService {
 
   /** Returns null when the call was placed, and otherwise the reason why it was not. */
   private placeCall(phoneE164: string, useSpeakerphone: boolean): CallFailureReason | null {
-    const { dialer } = this.ports;
+    const { dialer, deviceStatus } = this.ports;
     if (!dialer.canPlaceCalls) return 'tap_required';
     this.alarm.setMode('off');
     try {
       if (!dialer.placeCall(phoneE164, { useSpeakerphone })) return 'permission_denied';
-      // Airplane mode is checked after the attempt, since Wi-Fi calling may still connect it.
-      return this.ports.deviceStatus.getSystemSwitches().isAirplaneModeOn ? 'airplane_mode' : null;
     } catch {
       return 'system_error';
     }
+    // Airplane mode is checked after the attempt, since Wi-Fi calling may still connect it.
+    const switches = readOrDefault(() => deviceStatus.getSystemSwitches(), null);
+    return switches?.isAirplaneModeOn ? 'airplane_mode' : null;
   }
 
   private async openDialer(phoneNumber: string): Promise<boolean> {

@@ -1,7 +1,9 @@
 // The 112 sheet and its guard: only a completed hold or a two-step confirmation opens the dialer.
 import { createStore } from 'zustand/vanilla';
 import { EMERGENCY_HOLD_MS } from '../domain/thresholds';
-import type { Clock, Unsubscribe } from '../ports/Clock';
+import { runBestEffort } from '../helpers/runBestEffort';
+import type { Ports } from '../ports';
+import type { Unsubscribe } from '../ports/Clock';
 import type { CallService } from './CallService';
 import type { WalkMonitor } from './WalkMonitor';
 
@@ -23,10 +25,17 @@ export class EmergencyService {
   private cancelHoldTimer: Unsubscribe | null = null;
 
   constructor(
-    private readonly clock: Clock,
+    private readonly ports: Ports,
     private readonly calls: CallService,
     private readonly monitor: WalkMonitor,
-  ) {}
+  ) {
+    // A touch that the background interrupts may never report its release.
+    ports.deviceStatus.subscribeToForeground(isInForeground => {
+      if (isInForeground) return;
+      this.endHold();
+      this.store.setState({ isAwaitingConfirmation: false });
+    });
+  }
 
   openSheet(): void {
     this.store.setState({ isOpen: true });
@@ -49,7 +58,8 @@ export class EmergencyService {
   beginHold(): void {
     if (!this.store.getState().isOpen) return;
     this.endHold();
-    this.cancelHoldTimer = this.clock.scheduleTimeout(() => void this.dial(), EMERGENCY_HOLD_MS);
+    const { clock } = this.ports;
+    this.cancelHoldTimer = clock.scheduleTimeout(() => void this.dial(), EMERGENCY_HOLD_MS);
   }
 
   endHold(): void {
@@ -67,8 +77,8 @@ export class EmergencyService {
 
   private async dial(): Promise<void> {
     this.endHold();
-    this.store.setState(CLOSED_SHEET);
-    this.monitor.dispatch({ type: 'emergency_hold_completed' });
+    runBestEffort(() => this.store.setState(CLOSED_SHEET));
+    runBestEffort(() => this.monitor.dispatch({ type: 'emergency_hold_completed' }));
     const reportCall = this.monitor.createCallReporter();
 
     const report = await this.calls.openEmergencyDialer();

@@ -29,6 +29,7 @@ export class MediaService {
   }));
   readonly list: PagedList<MediaRecord>;
   private recordingCamera: CameraHandle | null = null;
+  private recordingResult: Promise<CaptureResult> | null = null;
 
   constructor(
     private readonly ports: Ports,
@@ -39,7 +40,9 @@ export class MediaService {
   ) {
     this.list = new PagedList(records, MEDIA);
     // A recording is stopped, and so kept, when something else takes the screen or the microphone.
-    calls.store.subscribe(() => this.stopRecording());
+    calls.store.subscribe(({ lastIncident }) => {
+      if (lastIncident) this.stopRecording();
+    });
     walkStore.subscribe(({ walk }) => {
       if (walk?.countdown) this.stopRecording();
     });
@@ -67,22 +70,12 @@ export class MediaService {
     return { record };
   }
 
-  /** Resolves when the recording ends. Whatever it wrote is kept, also after an error. */
-  async recordVideo(camera: CameraHandle): Promise<CaptureResult> {
-    const pendingRecord = this.createRecord('video');
-    const key = MEDIA.getKey(pendingRecord);
-    // Stored first, so that the file stays listed and deletable if the process is killed.
-    void this.records.writeInBackground({ [key]: pendingRecord });
-
-    const durationS = await this.runRecording(camera, pendingRecord.fileName);
-    if (!(await this.hasFile(pendingRecord))) {
-      void this.records.writeInBackground({ [key]: null });
-      runBestEffort(() => this.ports.fileStore.deleteFile(pendingRecord.fileName));
-      return { failure: (await this.isDiskFull()) ? 'disk_full' : 'capture_failed' };
+  /** Resolves when the recording ends. A call during a recording gets that recording's result. */
+  recordVideo(camera: CameraHandle): Promise<CaptureResult> {
+    if (!this.recordingCamera || !this.recordingResult) {
+      this.recordingResult = this.captureVideo(camera);
     }
-    const record = { ...pendingRecord, durationS };
-    await this.records.writeInBackground({ [key]: record });
-    return { record };
+    return this.recordingResult;
   }
 
   stopRecording(): void {
@@ -108,16 +101,37 @@ export class MediaService {
     this.list.removeItem(record);
   }
 
+  /** Keeps whatever the recording wrote, also after an error. */
+  private async captureVideo(camera: CameraHandle): Promise<CaptureResult> {
+    const { fileStore } = this.ports;
+    const pendingRecord = this.createRecord('video');
+    const key = MEDIA.getKey(pendingRecord);
+    // Stored first, so that the file stays listed and deletable if the process is killed.
+    void this.records.writeInBackground({ [key]: pendingRecord });
+
+    const durationS = await this.runRecording(camera, pendingRecord.fileName);
+    // A file that cannot be checked is kept, since it may be evidence.
+    if (!(await fileStore.hasContent(pendingRecord.fileName).catch(() => true))) {
+      void this.records.writeInBackground({ [key]: null });
+      runBestEffort(() => fileStore.deleteFile(pendingRecord.fileName));
+      return { failure: (await this.isDiskFull()) ? 'disk_full' : 'capture_failed' };
+    }
+    const record = { ...pendingRecord, durationS };
+    await this.records.writeInBackground({ [key]: record });
+    return { record };
+  }
+
   /** Returns the recording's duration in seconds. */
   private async runRecording(camera: CameraHandle, fileName: string): Promise<number> {
     const { clock, fileStore } = this.ports;
     const startedAtMs = clock.getMonotonicTimeMs();
     this.recordingCamera = camera;
     this.store.setState({ recordingStartedAtMs: startedAtMs });
-    // An interrupted recording rejects, and may still be playable: the caller checks the file.
-    await camera
-      .recordVideo(fileStore.getPath(fileName), MAX_VIDEO_DURATION_S)
-      .catch(() => undefined);
+    try {
+      await camera.recordVideo(fileStore.getPath(fileName), MAX_VIDEO_DURATION_S);
+    } catch {
+      // An interrupted recording rejects, and may still be playable: the caller checks the file.
+    }
     this.recordingCamera = null;
     this.store.setState({ recordingStartedAtMs: null });
 

@@ -3,11 +3,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { CallCapability, SetupItemId, SetupReadiness } from '../domain/phoneSetup';
 import { DEVICE_STATUS_POLL_INTERVAL_MS } from '../domain/thresholds';
+import { isWalkRunning } from '../domain/walkState';
 import { runBestEffort } from '../helpers/runBestEffort';
 import type { Ports } from '../ports';
 import type { Unsubscribe } from '../ports/Clock';
 import type { SystemSwitches } from '../ports/DeviceStatus';
 import type { PermissionName, PermissionStatus, SettingsPage } from '../ports/PermissionClient';
+import type { WalkStore } from './walkStore';
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
@@ -82,10 +84,12 @@ export class PhoneSetupService {
   readonly store;
   private cancelPoll: Unsubscribe | null = null;
 
-  constructor(private readonly ports: Ports) {
-    const isInForeground = ports.deviceStatus.isAppInForeground();
+  constructor(
+    private readonly ports: Ports,
+    private readonly walkStore: WalkStore,
+  ) {
     this.store = createStore<PhoneSetup>(() => ({
-      isInForeground,
+      isInForeground: ports.deviceStatus.isAppInForeground(),
       permissions: UNCHECKED_PERMISSIONS,
       switches: {
         isLocationEnabled: true,
@@ -95,7 +99,8 @@ export class PhoneSetupService {
       },
     }));
     ports.deviceStatus.subscribeToForeground(this.handleForegroundChange);
-    if (isInForeground) this.pollSwitches();
+    walkStore.subscribe(() => this.updatePolling());
+    this.updatePolling();
   }
 
   /** Reads every permission and switch again. A value that cannot be read stays as it was. */
@@ -127,19 +132,29 @@ export class PhoneSetupService {
   }
 
   private readonly handleForegroundChange = (isInForeground: boolean): void => {
-    this.cancelPoll?.();
     this.store.setState({ isInForeground });
-    if (!isInForeground) return;
-    this.pollSwitches();
-    void this.refresh();
+    this.updatePolling();
+    if (isInForeground) void this.refresh();
   };
 
-  /** Quick settings change a switch while the app stays in the foreground, with no event. */
-  private pollSwitches(): void {
-    this.cancelPoll = this.ports.clock.scheduleTimeout(() => {
-      this.pollSwitches();
-      this.refreshSwitches();
-    }, DEVICE_STATUS_POLL_INTERVAL_MS);
+  /** A switch changes with no event, so it is polled in the foreground and during a walk. */
+  private updatePolling(): void {
+    if (this.store.getState().isInForeground || isWalkRunning(this.walkStore.getState().walk)) {
+      const { clock } = this.ports;
+      this.cancelPoll ??= clock.scheduleTimeout(() => this.poll(), DEVICE_STATUS_POLL_INTERVAL_MS);
+    } else {
+      this.cancelPoll?.();
+      this.cancelPoll = null;
+    }
+  }
+
+  private poll(): void {
+    this.cancelPoll = null;
+    this.updatePolling();
+    // She can grant location again in system settings and never return to the app.
+    const isLocationGranted = this.store.getState().permissions.location === 'granted';
+    if (!isLocationGranted && isWalkRunning(this.walkStore.getState().walk)) void this.refresh();
+    else this.refreshSwitches();
   }
 
   private refreshSwitches(): void {

@@ -14,6 +14,7 @@ import { selectLanguage } from '../i18n/selectLanguage';
 import type { Ports } from '../ports';
 import { CONTACT_KEY, SETTINGS_KEY } from '../storage/collections';
 import type { RecordStore } from '../storage/RecordStore';
+import { readOrDefault } from './readOrDefault';
 
 export interface Profile {
   settings: Settings;
@@ -22,6 +23,8 @@ export interface Profile {
 
 export class ProfileService {
   readonly store;
+  /** Nothing is written before a successful read, which would replace her data with defaults. */
+  private isLoaded = false;
 
   constructor(
     private readonly ports: Ports,
@@ -30,7 +33,7 @@ export class ProfileService {
     this.store = createStore<Profile>(() => ({
       settings: {
         sensitivity: 'standard',
-        language: selectLanguage(ports.localeSource.getLanguageCodes()),
+        language: selectLanguage(readOrDefault(() => ports.localeSource.getLanguageCodes(), [])),
         onboarded: false,
         homePlace: null,
         recentPlaces: [],
@@ -43,6 +46,7 @@ export class ProfileService {
   async load(): Promise<void> {
     const settings = await this.records.read(SETTINGS_KEY, settingsSchema);
     const contact = await this.records.read(CONTACT_KEY, contactSchema);
+    this.isLoaded = true;
     this.store.setState({ settings: settings ?? this.getSettings(), contact });
   }
 
@@ -57,7 +61,7 @@ export class ProfileService {
   updateSettings(changes: Partial<Settings>): void {
     const settings = { ...this.getSettings(), ...changes };
     this.store.setState({ settings });
-    void this.records.writeInBackground({ [SETTINGS_KEY]: settings });
+    if (this.isLoaded) void this.records.writeInBackground({ [SETTINGS_KEY]: settings });
   }
 
   addRecentPlace(place: Place): void {
@@ -71,6 +75,7 @@ export class ProfileService {
 
   /** `fields` come from parseContactForm. Rejects, and changes nothing, when the write fails. */
   async saveContact(fields: Omit<EmergencyContact, 'id' | 'createdAt'>): Promise<void> {
+    if (!this.isLoaded) await this.load();
     const previousContact = this.getContact();
     const contact = {
       ...fields,

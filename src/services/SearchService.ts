@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Place } from '../domain/records';
 import { matchesQuery } from '../domain/searchQuery';
-import { countCharacters } from '../domain/text';
+import { countCharacters, removeInvisibleCharacters } from '../domain/text';
 import { MIN_QUERY_LENGTH, SEARCH_DEBOUNCE_MS } from '../domain/thresholds';
 import { runBestEffort } from '../helpers/runBestEffort';
 import type { Ports } from '../ports';
@@ -66,8 +66,9 @@ export class SearchService {
 
   setQuery(query: string): void {
     this.cancelPendingSearch();
-    if (countCharacters(query) < MIN_QUERY_LENGTH)
+    if (countCharacters(removeInvisibleCharacters(query)) < MIN_QUERY_LENGTH) {
       return this.store.setState({ ...IDLE_STATE, query });
+    }
 
     this.store.setState({ query, status: 'unsent' });
     this.cancelDebounce = this.ports.clock.scheduleTimeout(() => {
@@ -98,7 +99,8 @@ export class SearchService {
     signal: AbortSignal,
   ): Promise<Pick<SearchState, 'status' | 'results'>> {
     try {
-      if (!(await this.ports.networkMonitor.isOnline())) return { status: 'offline', results: [] };
+      const isOnline = await this.ports.networkMonitor.isOnline().catch(() => true);
+      if (!isOnline || signal.aborted) return { status: 'offline', results: [] };
       const { language } = this.profile.getSettings();
       const origin = this.location.store.getState().lastFix;
       const results = await this.getGeocoder().search(query, { language, origin, signal });

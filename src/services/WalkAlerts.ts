@@ -30,11 +30,18 @@ export class WalkAlerts {
     private readonly phoneSetup: PhoneSetupService,
     walkStore: WalkStore,
   ) {
-    walkStore.subscribe(({ walk }) => {
+    walkStore.subscribe(({ walk }, previous) => {
+      // A freeze can silence the alarm, and Android alerts only for a new notification.
+      const wasFirstCountdown = previous.walk?.countdown?.hasRestartedForInterruption === false;
+      if (wasFirstCountdown && walk?.countdown?.hasRestartedForInterruption) {
+        this.alarm.setMode('off');
+        this.updateNotification(null);
+      }
       this.alarm.setMode(getAlarmMode(walk));
       this.updateLockScreen(Boolean(walk?.countdown ?? walk?.escalation));
       this.updateNotification(walk);
     });
+    i18n.on('languageChanged', () => this.updateNotification(walkStore.getState().walk));
   }
 
   /** Removes the notifications that a killed process left behind. Call it before recovery. */

@@ -21,6 +21,7 @@ import type { AlarmService } from './AlarmService';
 import type { CallService } from './CallService';
 import type { LocationService } from './LocationService';
 import type { ProfileService } from './ProfileService';
+import { readOrDefault } from './readOrDefault';
 import type { WalkRecorder } from './WalkRecorder';
 import type { WalkStore } from './walkStore';
 
@@ -75,10 +76,12 @@ export class WalkMonitor {
 
   /** Ends the walk. An escalation shows over the lock screen, so the phone must be unlocked. */
   async finishAfterUnlock(): Promise<void> {
-    const isUnlocked = await this.dependencies.ports.deviceStatus
-      .requestUnlock()
-      .catch(() => false);
-    if (isUnlocked) this.dispatch({ type: 'finish_requested' });
+    try {
+      if (!(await this.dependencies.ports.deviceStatus.requestUnlock())) return;
+    } catch {
+      return;
+    }
+    this.dispatch({ type: 'finish_requested' });
   }
 
   /** Leaves the summary, which deletes the walk's track. */
@@ -103,9 +106,10 @@ export class WalkMonitor {
     const previousState = this.getWalk();
     if (!state.escalation) calls.cancelDeferredDialer();
 
-    runBestEffort(() => this.store.setState({ walk: state }));
+    // Recorded first: a subscriber can dispatch an event, whose state must be recorded after this.
     runBestEffort(() => recorder.record(previousState, state, acceptedFixes));
-    if (effect) this.runEffect(effect);
+    runBestEffort(() => this.store.setState({ walk: state }));
+    if (effect) runBestEffort(() => this.runEffect(effect));
     this.updateTimer();
   }
 
@@ -157,15 +161,7 @@ export class WalkMonitor {
       wallTimeMs: ports.clock.getWallTimeMs(),
       sensitivity: profile.getSettings().sensitivity,
       hasContact: profile.getContact() !== null,
-      isCallActive: this.isCallActive(),
+      isCallActive: readOrDefault(() => ports.dialer.isCallActive(), false),
     };
-  }
-
-  private isCallActive(): boolean {
-    try {
-      return this.dependencies.ports.dialer.isCallActive();
-    } catch {
-      return false;
-    }
   }
 }

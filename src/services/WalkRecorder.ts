@@ -17,6 +17,8 @@ const STATUS_FIELDS = [
   'pauseEndsAtMs',
   'ending',
   'lastCheckIn',
+  'callWaitLimitMs',
+  'lastEmergencyHoldAtMs',
 ] as const;
 
 export class WalkRecorder {

@@ -3,7 +3,8 @@ import { createRepeatPlan } from '../domain/favoriteRoute';
 import { findWalkBlocker } from '../domain/phoneSetup';
 import { isAlreadyAtDestination } from '../domain/progress';
 import type { FavoriteRoute, Place } from '../domain/records';
-import type { WalkPlan } from '../domain/walkState';
+import { isWalkRunning, type WalkPlan } from '../domain/walkState';
+import type { LaunchService } from './LaunchService';
 import type { LocationService } from './LocationService';
 import { getReadiness, isRequestable, type PhoneSetupService } from './PhoneSetupService';
 import type { ProfileService } from './ProfileService';
@@ -19,6 +20,7 @@ export class WalkStarter {
     private readonly location: LocationService,
     private readonly profile: ProfileService,
     private readonly routes: RouteService,
+    private readonly launch: LaunchService,
   ) {}
 
   startFreeWalk(): Promise<StartResult> {
@@ -38,6 +40,9 @@ export class WalkStarter {
   }
 
   private async start(plan: WalkPlan): Promise<StartResult> {
+    // Without the stored data a walk would have no contact, and would overwrite an unread walk.
+    if (this.launch.store.getState().status !== 'ready') return 'blocked';
+
     // Android crashes a location service that starts without the permission, so it is read anew.
     await this.phoneSetup.refresh();
     await this.requestIfPossible('location');
@@ -52,7 +57,8 @@ export class WalkStarter {
       this.monitor.start(plan);
       void this.requestCheckInPermissions(hasContact);
     }
-    return 'started';
+    // An open summary prevents the start.
+    return isWalkRunning(this.monitor.getWalk()) ? 'started' : 'blocked';
   }
 
   /** Runs after the start, so that a refusal or an open dialog never delays the protection. */

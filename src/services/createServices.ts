@@ -1,4 +1,5 @@
 // Creates the services over a set of ports and connects them. They outlive the React tree.
+import { runBestEffort } from '../helpers/runBestEffort';
 import { createI18n } from '../i18n/createI18n';
 import type { Ports } from '../ports';
 import { INCIDENTS, ROUTES } from '../storage/collections';
@@ -40,7 +41,7 @@ export function createServices(ports: Ports) {
     if (settings.language !== i18n.language) void i18n.changeLanguage(settings.language);
   });
 
-  const phoneSetup = new PhoneSetupService(ports);
+  const phoneSetup = new PhoneSetupService(ports, walkStore);
   const location = new LocationService(ports, phoneSetup, walkStore);
   const alarm = new AlarmService(ports.alarmPlayer);
   const calls = new CallService(ports, records, location, alarm, walkStore);
@@ -54,7 +55,7 @@ export function createServices(ports: Ports) {
     recorder: new WalkRecorder(clock, new WalkRepository(records), routeRepository),
     offerEmergencySheet: () => emergency.offerSheet(),
   });
-  const emergency = new EmergencyService(clock, calls, monitor);
+  const emergency = new EmergencyService(ports, calls, monitor);
 
   const media = new MediaService(ports, records, location, calls, walkStore);
   const alerts = new WalkAlerts(ports, i18n, alarm, profile, phoneSetup, walkStore);
@@ -63,7 +64,9 @@ export function createServices(ports: Ports) {
   const search = new SearchService(ports, profile, location, routeRepository);
   const launch = new LaunchService(ports, profile, phoneSetup, monitor, alerts);
 
-  subscribeToNotificationActions(ports.notifier, launch, monitor, emergency);
+  runBestEffort(() => subscribeToNotificationActions(ports.notifier, launch, monitor, emergency));
+  // She may have freed space, or the process may be about to end.
+  ports.deviceStatus.subscribeToForeground(() => void records.retryPendingChanges());
 
   return {
     clock,
@@ -84,7 +87,7 @@ export function createServices(ports: Ports) {
     search,
     media,
     incidents: new PagedList(records, INCIDENTS),
-    starter: new WalkStarter(monitor, phoneSetup, location, profile, routes),
+    starter: new WalkStarter(monitor, phoneSetup, location, profile, routes, launch),
     practice: new PracticeService(ports, alarm, walkStore),
     privacy: new PrivacyService({ fileStore, records, walkStore, profile, search, calls }),
   };

@@ -11,8 +11,14 @@ export function subscribeToNotificationActions(
   emergency: EmergencyService,
 ): void {
   notifier.subscribeToActions(async actionId => {
-    // 112 never waits for storage.
-    if (actionId === 'open_emergency_sheet') return emergency.openSheet();
+    if (actionId === 'open_emergency_sheet') {
+      // 112 never waits for storage, so a walk that is recovered later gets the event again.
+      emergency.openSheet();
+      void launch.launch().then(() => {
+        if (emergency.store.getState().isOpen) monitor.dispatch({ type: 'emergency_sheet_opened' });
+      });
+      return;
+    }
 
     // A notification can outlive its process, and then the walk has to be recovered first.
     await launch.launch();

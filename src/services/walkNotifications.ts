@@ -1,6 +1,7 @@
 // The notifications that a walk's state calls for.
 import type { TFunction } from 'i18next';
 import { isWaitingForCallEnd } from '../domain/checkIn';
+import { isAlarmAwaitingResponse } from '../domain/escalation';
 import type { CallCapability } from '../domain/phoneSetup';
 import { MINUTE_MS } from '../domain/thresholds';
 import type { WalkState } from '../domain/walkState';
@@ -35,9 +36,9 @@ export function getWalkNotification(
     const hasFailed = walk.escalation.report?.result === 'failed';
     const quietUrgency = hasFailed ? 'warning' : 'status';
     // Until the call is reported the notification is quiet, so that it cannot cover the call screen.
-    const isUnanswered = walk.escalation.isAlarmOn && (walk.escalation.report || !contact);
+    const urgency = isAlarmAwaitingResponse(walk) ? 'alarm' : quietUrgency;
     const actions = listActions(t, contactName, capability);
-    const text = createText(t, isUnanswered ? 'alarm' : quietUrgency, title, detail, actions);
+    const text = createText(t, urgency, title, detail, actions);
     return { id: 'escalation', text };
   }
   if (walk.ending?.cause === 'arrival') {

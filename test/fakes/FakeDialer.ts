@@ -46,7 +46,7 @@ export class FakeDialer implements Dialer {
   }
 
   isCallActive(): boolean {
-    return this.isInCall;
+    return this.canPlaceCalls && this.isInCall;
   }
 
   private record(kind: DialerEvent['kind'], phoneNumber: string, useSpeakerphone: boolean): void {
