@@ -48,6 +48,21 @@ export function createLaps(corners: Waypoint[], lapCount: number): Waypoint[] {
   return [...laps.flat(), ...corners.slice(0, 1)];
 }
 
+/** Returns the corners of a rectangle, from ORIGIN and eastward first. */
+export function createRectangle(widthM: number, heightM: number): Waypoint[] {
+  return [
+    [0, 0],
+    [widthM, 0],
+    [widthM, heightM],
+    [0, heightM],
+  ];
+}
+
+/** Returns the ends of a line from ORIGIN to `eastM`. */
+export function createLine(eastM: number): Waypoint[] {
+  return createRectangle(eastM, 0).slice(0, 2);
+}
+
 /** Returns the corners of a circle that starts at ORIGIN. */
 export function createCircle(lengthM: number): Waypoint[] {
   const cornerCount = 36;

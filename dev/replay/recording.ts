@@ -20,8 +20,6 @@ export function readRecording(filePath: string): RecordedFix[] {
   const fixes = parse<RecordedFix, CsvRecord>(readFileSync(filePath), {
     bom: true,
     trim: true,
-    comment: '#',
-    comment_no_infix: true,
     delimiter: [',', ';', '\t'],
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,

@@ -48,14 +48,15 @@ export function createGuide(routeId: string, points: GeoPoint[]): Guide {
   if (!start || !end) throw new Error(`Route ${routeId} has no points.`);
 
   const lengthM = getPathLengthM(points);
+  const loop = hasEarlyPass(points, end) ? createLoop(points, end) : null;
   return {
     routeId,
     points,
     end,
     planarPoints: points.map(point => projectPoint(end, point)),
     lengthM,
-    isWinding: lengthM > WINDING_LENGTH_RATIO * getDistanceM(start, end),
-    loop: hasEarlyPass(points, end) ? createLoop(points, end) : null,
+    isWinding: loop !== null || lengthM > WINDING_LENGTH_RATIO * getDistanceM(start, end),
+    loop,
   };
 }
 
