@@ -9,6 +9,7 @@ import { createLazySurface } from './createLazySurface';
 import { deviceStatus } from './deviceStatus';
 import { dialer } from './dialer';
 import { fileStore } from './fileStore';
+import { hardwareBack } from './hardwareBack';
 import { iosPermissionClient } from './iosPermissionClient';
 import { createKeyValueStore } from './keyValueStore';
 import { localeSource } from './localeSource';
@@ -43,6 +44,7 @@ export function createDevicePorts(): Ports {
     backgroundTask: createBackgroundTask(),
     permissionClient: Platform.OS === 'android' ? androidPermissionClient : iosPermissionClient,
     deviceStatus,
+    hardwareBack,
     networkMonitor: createNetworkMonitor(),
     defaultGeocoderUrl: Config.GEOCODER_URL || PUBLIC_NOMINATIM_URL,
     createGeocoder: serverUrl => createNominatimGeocoder(serverUrl, systemClock),

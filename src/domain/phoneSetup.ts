@@ -28,6 +28,10 @@ export function listSetupProblems(readiness: SetupReadiness): SetupItemId[] {
   return SETUP_ITEM_IDS.filter(id => readiness[id] === false);
 }
 
+export function isBlockingItem(id: SetupItemId): boolean {
+  return BLOCKING_ITEM_IDS.includes(id);
+}
+
 export function findWalkBlocker(readiness: SetupReadiness): SetupItemId | null {
   return BLOCKING_ITEM_IDS.find(id => readiness[id] === false) ?? null;
 }

@@ -8,6 +8,7 @@ import type { DeviceStatus } from './DeviceStatus';
 import type { Dialer } from './Dialer';
 import type { FileStore } from './FileStore';
 import type { Geocoder } from './Geocoder';
+import type { HardwareBack } from './HardwareBack';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocaleSource } from './LocaleSource';
 import type { LocationSource } from './LocationSource';
@@ -34,6 +35,7 @@ export interface Ports {
   backgroundTask: BackgroundTask;
   permissionClient: PermissionClient;
   deviceStatus: DeviceStatus;
+  hardwareBack: HardwareBack;
   networkMonitor: NetworkMonitor;
   defaultGeocoderUrl: string;
   createGeocoder(serverUrl: string): Geocoder;

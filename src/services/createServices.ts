@@ -71,6 +71,7 @@ export function createServices(ports: Ports) {
   return {
     clock,
     surfaces: ports.surfaces,
+    hardwareBack: ports.hardwareBack,
     canPlaceCalls: ports.dialer.canPlaceCalls,
     defaultGeocoderUrl: ports.defaultGeocoderUrl,
     i18n,

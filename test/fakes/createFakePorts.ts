@@ -8,6 +8,7 @@ import { FakeDeviceStatus } from './FakeDeviceStatus';
 import { FakeDialer } from './FakeDialer';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeGeocoder } from './FakeGeocoder';
+import { FakeHardwareBack } from './FakeHardwareBack';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationSource } from './FakeLocationSource';
 import { FakeNotifier } from './FakeNotifier';
@@ -60,6 +61,7 @@ export function createFakePorts({
     alarmPlayer: new FakeAlarmPlayer(),
     notifier: new FakeNotifier(clock),
     backgroundTask: new FakeBackgroundTask(),
+    hardwareBack: new FakeHardwareBack(),
     keyValueStore: new FakeKeyValueStore(),
     networkMonitor: { isOnline: async () => network.isConnected },
     defaultGeocoderUrl: 'https://search.example.org',

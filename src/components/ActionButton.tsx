@@ -1,0 +1,85 @@
+// The app's labelled button.
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppearance } from '../context/AppearanceContext';
+import { RADIUS, SPACING } from '../theme/metrics';
+import type { ColorName } from '../theme/palettes';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { TouchTarget } from './TouchTarget';
+
+const VARIANTS = {
+  primary: { text: 'textOnFill', background: 'accentFill' },
+  secondary: { text: 'text', background: 'surfaceSecondary' },
+  tinted: { text: 'accentText', background: 'accentTint' },
+  emergency: { text: 'textOnFill', background: 'dangerFill' },
+  destructive: { text: 'dangerText', background: 'dangerTint' },
+  text: { text: 'accentText', background: null },
+} satisfies Record<string, { text: ColorName; background: ColorName | null }>;
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: 'compact' | 'regular' | 'large';
+  icon?: LucideIcon;
+  /** Replaces `label` for screen readers. */
+  spokenLabel?: string;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  spokenLabel = label,
+  isDisabled,
+  style,
+}: ActionButtonProps) {
+  const { palette } = useAppearance();
+  const { text, background } = VARIANTS[variant];
+  const isLarge = size === 'large';
+  return (
+    <TouchTarget
+      aria-label={spokenLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        background && { backgroundColor: palette[background] },
+        style,
+      ]}
+    >
+      {icon && <AppIcon icon={icon} color={text} size={isLarge ? 26 : 18} />}
+      <AppText
+        variant={isLarge ? 'sheetTitle' : 'rowTitle'}
+        color={text}
+        isCentered
+        numberOfLines={size === 'compact' ? 1 : undefined}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+  compact: { paddingHorizontal: SPACING.md, gap: 6 },
+  regular: { minHeight: 54 },
+  large: { minHeight: 80, borderRadius: RADIUS.sheet },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,106 @@
+// The page of the contact form, for onboarding and for Settings. It asks before losing an edit.
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useServices } from '../context/ServicesContext';
+import { useContactForm } from '../hooks/useContactForm';
+import { SPACING } from '../theme/metrics';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { ConfirmSheet } from './ConfirmSheet';
+import { InlineBanner } from './InlineBanner';
+import { ScreenLayout } from './ScreenLayout';
+import { TextField } from './TextField';
+
+const COUNTRY_PREFIX = /\+|^\D*00/;
+
+interface ContactFormLayoutProps {
+  header: ReactNode;
+  heading?: ReactNode;
+  secondaryButton: ReactNode;
+  sheet?: ReactNode;
+  onSaved: () => void;
+}
+
+export function ContactFormLayout({
+  header,
+  heading,
+  secondaryButton,
+  sheet,
+  onSaved,
+}: ContactFormLayoutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile } = useServices();
+  const { values, errors, getFieldProps, submit, isEdited, hasSaveFailed } =
+    useContactForm(onSaved);
+  const phoneInputRef = useRef<TextInput>(null);
+  const [initialContact] = useState(() => profile.getContact());
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isEdited, ({ data }) => {
+    const isSavedOrDeleted = profile.getContact() !== initialContact;
+    if (isSavedOrDeleted) navigation.dispatch(data.action);
+    else setHeldAction(data.action);
+  });
+
+  const discardSheet = heldAction && (
+    <ConfirmSheet
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
+      onConfirm={() => navigation.dispatch(heldAction)}
+      onCancel={() => setHeldAction(null)}
+    />
+  );
+  const footer = (
+    <>
+      {hasSaveFailed && <InlineBanner tone="danger" message={t('storage.saveFailed')} />}
+      <ActionButton label={t('contact.save')} onPress={submit} />
+    </>
+  );
+  return (
+    <ScreenLayout header={header} footer={footer} sheet={discardSheet ?? sheet}>
+      {heading}
+      <AppText color="textSecondary">{t('contact.message')}</AppText>
+      <View style={styles.fields}>
+        <TextField
+          {...getFieldProps('name')}
+          label={t('contact.name')}
+          error={errors.name && t(`contact.error.name.${errors.name}`)}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => phoneInputRef.current?.focus()}
+        />
+        <TextField
+          {...getFieldProps('phone')}
+          ref={phoneInputRef}
+          label={t('contact.phone')}
+          prefix={COUNTRY_PREFIX.test(values.phone) ? undefined : t('contact.defaultCountry')}
+          hint={t('contact.phoneHint')}
+          error={errors.phone && t(`contact.error.phone.${errors.phone}`)}
+          autoComplete="tel"
+          inputMode="tel"
+        />
+        <TextField
+          {...getFieldProps('relation')}
+          label={t('contact.relation')}
+          labelNote={t('contact.optional')}
+          error={errors.relation && t(`contact.error.relation.${errors.relation}`)}
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+      </View>
+      {secondaryButton}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: SPACING.gutter, marginTop: SPACING.sm },
+});

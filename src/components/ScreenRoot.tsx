@@ -1,0 +1,26 @@
+// The root of a screen: it stays clear of the keyboard, and hosts the screen's modal sheet.
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/AppearanceContext';
+
+interface ScreenRootProps {
+  children: ReactNode;
+  /** While set, it covers `children` for screen readers too. */
+  sheet?: ReactNode;
+}
+
+export function ScreenRoot({ children, sheet }: ScreenRootProps) {
+  const { palette } = useAppearance();
+  return (
+    <View style={[styles.fill, { backgroundColor: palette.background }]}>
+      <KeyboardAvoidingView behavior="padding" aria-hidden={Boolean(sheet)} style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+      {sheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

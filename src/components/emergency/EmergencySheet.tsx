@@ -1,0 +1,31 @@
+// The "Call 112?" confirmation, above everything else.
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
+import { ActionButton } from '../ActionButton';
+import { InlineBanner } from '../InlineBanner';
+import { ModalSheet } from '../ModalSheet';
+import { HoldButton } from './HoldButton';
+import { PositionCard } from './PositionCard';
+
+export function EmergencySheet() {
+  const { t } = useTranslation();
+  const { emergency } = useServices();
+  const hasDialerFailed = useStore(emergency.store, sheet => sheet.hasDialerFailed);
+  const handleClose = () => emergency.closeSheet();
+
+  // The backdrop covers the 112 button, where the second tap of a double tap lands.
+  return (
+    <ModalSheet
+      title={t('emergency.title')}
+      message={t('emergency.message')}
+      onClose={handleClose}
+      closesOnBackdropPress={false}
+    >
+      {hasDialerFailed && <InlineBanner tone="danger" message={t('emergency.dialerFailed')} />}
+      <PositionCard />
+      <HoldButton />
+      <ActionButton variant="secondary" label={t('common.cancel')} onPress={handleClose} />
+    </ModalSheet>
+  );
+}

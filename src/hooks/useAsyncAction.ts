@@ -1,0 +1,22 @@
+// Runs a button's asynchronous work once at a time, and remembers whether it failed.
+import { useRef, useState } from 'react';
+
+export function useAsyncAction() {
+  const isRunningRef = useRef(false);
+  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+
+  async function run(action: () => Promise<unknown>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setStatus('running');
+    try {
+      await action();
+      setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
+    isRunningRef.current = false;
+  }
+
+  return { run, isRunning: status === 'running', hasFailed: status === 'failed' };
+}

@@ -1,0 +1,27 @@
+// The monotonic time, updated each second while the app is in the foreground.
+import { useEffect, useReducer } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext';
+import { SECOND_MS } from '../domain/thresholds';
+import type { Unsubscribe } from '../ports/Clock';
+
+export function useNowMs(): number {
+  const { clock, phoneSetup } = useServices();
+  const isInForeground = useStore(phoneSetup.store, setup => setup.isInForeground);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+
+  useEffect(() => {
+    if (!isInForeground) return;
+    let cancelTimer: Unsubscribe;
+    const scheduleTick = () => {
+      cancelTimer = clock.scheduleTimeout(() => {
+        scheduleTick();
+        requestRender();
+      }, SECOND_MS);
+    };
+    scheduleTick();
+    return () => cancelTimer();
+  }, [clock, isInForeground]);
+
+  return clock.getMonotonicTimeMs();
+}

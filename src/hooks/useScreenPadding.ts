@@ -1,0 +1,11 @@
+// The padding that keeps content clear of the status bar and the home bar.
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../theme/metrics';
+
+export function useScreenPadding() {
+  const insets = useSafeAreaInsets();
+  return {
+    paddingTop: insets.top + SPACING.sm,
+    paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg),
+  };
+}

@@ -1,0 +1,40 @@
+// The navigator under the check-in overlay, once the stored data has loaded.
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { getWalkPhase } from '../domain/walkState';
+import { useOverlay } from '../hooks/useOverlay';
+import { useTapGuard } from '../hooks/useTapGuard';
+import { useWalk } from '../hooks/useWalk';
+import { CheckInOverlay } from '../screens/checkIn/CheckInOverlay';
+import { CrashScreen } from '../screens/home/CrashScreen';
+import { RootNavigator } from './RootNavigator';
+
+export function AppContent() {
+  const overlay = useOverlay();
+  const phase = useWalk(getWalkPhase);
+  // Start, Finish, Discard and the call buttons take each other's position from one phase to the next.
+  const isIgnoringTouches = useTapGuard(overlay ?? phase) && overlay !== 'prompt';
+  const renderFallback = (retry: () => void) => <CrashScreen onRetry={retry} />;
+
+  return (
+    <View style={[styles.fill, isIgnoringTouches && styles.ignoringTouches]}>
+      <View aria-hidden={overlay !== null} style={styles.fill}>
+        <ErrorBoundary renderFallback={renderFallback}>
+          <RootNavigator />
+        </ErrorBoundary>
+      </View>
+      {overlay && (
+        <View style={StyleSheet.absoluteFill}>
+          <ErrorBoundary renderFallback={renderFallback}>
+            <CheckInOverlay overlay={overlay} />
+          </ErrorBoundary>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  ignoringTouches: { pointerEvents: 'none' },
+});

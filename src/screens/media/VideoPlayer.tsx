@@ -1,0 +1,63 @@
+// Plays a video, with one button and its time. A check-in pauses it.
+import PauseIcon from 'lucide-react-native/icons/pause';
+import PlayIcon from 'lucide-react-native/icons/play';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { useServices } from '../../context/ServicesContext';
+import { SECOND_MS } from '../../domain/thresholds';
+import { formatElapsedTime } from '../../helpers/format';
+import { useOverlay } from '../../hooks/useOverlay';
+import { RADIUS, SPACING } from '../../theme/metrics';
+
+interface VideoPlayerProps {
+  uri: string;
+  durationS: number | null;
+  onError: () => void;
+}
+
+export function VideoPlayer({ uri, durationS, onError }: VideoPlayerProps) {
+  const { t } = useTranslation();
+  const { VideoSurface } = useServices().surfaces;
+  const isCovered = useOverlay() !== null;
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [positionS, setPositionS] = useState(0);
+
+  function handleEnd() {
+    setIsPlaying(false);
+    setPositionS(0);
+  }
+
+  const times = [positionS, durationS].flatMap(seconds =>
+    seconds === null ? [] : formatElapsedTime(seconds * SECOND_MS),
+  );
+  return (
+    <>
+      <VideoSurface
+        uri={uri}
+        isPaused={!isPlaying || isCovered}
+        onProgress={setPositionS}
+        onEnd={handleEnd}
+        onError={onError}
+      />
+      <ActionButton
+        variant="secondary"
+        icon={isPlaying ? PauseIcon : PlayIcon}
+        label={times.join(' / ')}
+        spokenLabel={t(isPlaying ? 'media.pause' : 'media.play')}
+        onPress={() => setIsPlaying(!isPlaying)}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    bottom: SPACING.lg,
+    alignSelf: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

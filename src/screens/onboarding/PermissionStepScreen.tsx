@@ -1,0 +1,69 @@
+// Explains one permission before the system asks for it, and what refusing it means.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { SETUP_ICONS } from '../../components/banners/setupIcons';
+import { Illustration } from '../../components/Illustration';
+import { InlineBanner } from '../../components/InlineBanner';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useServices } from '../../context/ServicesContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { usePhoneSetup } from '../../hooks/usePhoneSetup';
+import type { ScreenProps } from '../../navigation/types';
+import { StepHeader } from './StepHeader';
+import { useOnboardingSteps } from './useOnboardingSteps';
+
+export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
+  const { stepIndex } = route.params;
+  const { t } = useTranslation();
+  const { phoneSetup } = useServices();
+  const { readiness } = usePhoneSetup();
+  const { permissionNames, stepCount, openStep } = useOnboardingSteps();
+  const { run } = useAsyncAction();
+  const [hasRefused, setHasRefused] = useState(false);
+  const name = permissionNames[stepIndex];
+  if (!name) return null;
+
+  const handleContinue = () => openStep(stepIndex + 1);
+  const handleAllow = () =>
+    run(async () => {
+      if ((await phoneSetup.requestPermission(name)) === 'granted') handleContinue();
+      else setHasRefused(true);
+    });
+
+  const footer =
+    hasRefused || readiness[name] ? (
+      <>
+        {!readiness[name] && (
+          <InlineBanner
+            message={t(`setup.item.${name}.warning`)}
+            action={{ label: t('common.allow'), onPress: () => phoneSetup.fixItem(name) }}
+          />
+        )}
+        <ActionButton label={t('common.continue')} onPress={handleContinue} />
+      </>
+    ) : (
+      <>
+        <ActionButton label={t(`onboarding.permission.${name}.action`)} onPress={handleAllow} />
+        <ActionButton
+          variant="text"
+          size="compact"
+          label={t('onboarding.notNow')}
+          onPress={() => setHasRefused(true)}
+        />
+      </>
+    );
+  return (
+    <ScreenLayout
+      header={<StepHeader stepIndex={stepIndex} stepCount={stepCount} />}
+      footer={footer}
+    >
+      <AppText variant="pageTitle" role="heading">
+        {t(`onboarding.permission.${name}.title`)}
+      </AppText>
+      <AppText color="textSecondary">{t(`onboarding.permission.${name}.message`)}</AppText>
+      <Illustration icon={SETUP_ICONS[name]} size="wide" />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,74 @@
+// What leaves the phone, the search server, and "Delete all my data".
+import LockIcon from 'lucide-react-native/icons/lock';
+import MapIcon from 'lucide-react-native/icons/map';
+import SearchIcon from 'lucide-react-native/icons/search';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { StorageBanners } from '../../components/banners/StorageBanners';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconBadge } from '../../components/IconBadge';
+import { InlineBanner } from '../../components/InlineBanner';
+import { ListRow } from '../../components/ListRow';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { TitleHeader } from '../../components/TitleHeader';
+import { useServices } from '../../context/ServicesContext';
+import { useWalk } from '../../hooks/useWalk';
+import { SPACING } from '../../theme/metrics';
+import { SearchServerForm } from './SearchServerForm';
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const { privacy } = useServices();
+  const hasWalk = useWalk(walk => walk.id) !== null;
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  const sheet = isConfirmingDelete && (
+    <ConfirmSheet
+      title={t('privacy.deleteTitle')}
+      message={t('privacy.deleteMessage')}
+      confirmLabel={t('privacy.deleteConfirm')}
+      onConfirm={() => privacy.deleteAllData()}
+      onCancel={() => setIsConfirmingDelete(false)}
+    />
+  );
+  return (
+    <ScreenLayout header={<TitleHeader title={t('privacy.title')} />} sheet={sheet}>
+      <View>
+        <ListRow
+          leading={<IconBadge icon={LockIcon} tone="success" />}
+          title={t('privacy.localTitle')}
+          details={[t('privacy.localDetail')]}
+        />
+        <ListRow
+          leading={<IconBadge icon={MapIcon} />}
+          title={t('privacy.mapTitle')}
+          details={[t('privacy.mapDetail')]}
+        />
+        <ListRow
+          leading={<IconBadge icon={SearchIcon} />}
+          title={t('privacy.searchTitle')}
+          details={[t('privacy.searchDetail')]}
+        />
+      </View>
+      <SearchServerForm />
+      <StorageBanners />
+      <View style={styles.deletion}>
+        {hasWalk && <InlineBanner tone="neutral" message={t('settings.duringWalk')} />}
+        <ActionButton
+          variant="destructive"
+          icon={TrashIcon}
+          label={t('privacy.deleteAll')}
+          isDisabled={hasWalk}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  deletion: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm, marginTop: SPACING.md },
+});
