@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { useTapGuard } from '../hooks/useTapGuard';
 
 interface ScreenRootProps {
   children: ReactNode;
@@ -11,9 +12,15 @@ interface ScreenRootProps {
 
 export function ScreenRoot({ children, sheet }: ScreenRootProps) {
   const { palette } = useAppearance();
+  const hasSheet = Boolean(sheet);
+  const pointerEvents = useTapGuard(hasSheet) ? 'none' : 'auto';
   return (
     <View style={[styles.fill, { backgroundColor: palette.background }]}>
-      <KeyboardAvoidingView behavior="padding" aria-hidden={Boolean(sheet)} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={hasSheet}
+        style={[styles.fill, { pointerEvents }]}
+      >
         {children}
       </KeyboardAvoidingView>
       {sheet}

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 const GUARD_DURATION_MS = 500;
 
 /** Returns true for GUARD_DURATION_MS after `screenKey` changes. */
-export function useTapGuard(screenKey: string | null): boolean {
+export function useTapGuard(screenKey: string | boolean): boolean {
   const [settledKey, setSettledKey] = useState(screenKey);
 
   useEffect(() => {

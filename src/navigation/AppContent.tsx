@@ -1,6 +1,8 @@
 // The navigator under the check-in overlay, once the stored data has loaded.
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useServices } from '../context/ServicesContext';
 import { getWalkPhase } from '../domain/walkState';
 import { useOverlay } from '../hooks/useOverlay';
 import { useTapGuard } from '../hooks/useTapGuard';
@@ -12,8 +14,9 @@ import { RootNavigator } from './RootNavigator';
 export function AppContent() {
   const overlay = useOverlay();
   const phase = useWalk(getWalkPhase);
-  // Start, Finish, Discard and the call buttons take each other's position from one phase to the next.
-  const isIgnoringTouches = useTapGuard(overlay ?? phase) && overlay !== 'prompt';
+  const isEmergencySheetOpen = useStore(useServices().emergency.store, ({ isOpen }) => isOpen);
+  // Start, Finish, Discard, Cancel and the call buttons take each other's position on screen.
+  const isIgnoringTouches = useTapGuard(`${overlay} ${phase} ${isEmergencySheetOpen}`);
   const renderFallback = (retry: () => void) => <CrashScreen onRetry={retry} />;
 
   return (
