@@ -1,5 +1,7 @@
 // Keeps the alarm, the walk's notification and the lock-screen flag in step with the walk's state.
 import type { i18n as I18n } from 'i18next';
+import { shallow } from 'zustand/vanilla/shallow';
+import { isWaitingForCallEnd } from '../domain/checkIn';
 import { getAlarmMode } from '../domain/escalation';
 import type { WalkState } from '../domain/walkState';
 import { runBestEffort } from '../helpers/runBestEffort';
@@ -20,6 +22,8 @@ const NOTIFICATION_IDS: NotificationId[] = [
 
 export class WalkAlerts {
   private shownNotification: WalkNotification | null = null;
+  /** What `shownNotification` was built from, so that a tick translates nothing. */
+  private notificationInputs: unknown[] = [];
   private isShownOverLockScreen = false;
 
   constructor(
@@ -58,9 +62,16 @@ export class WalkAlerts {
   private updateNotification(walk: WalkState | null): void {
     const { notifier } = this.ports;
     const capability = getCallCapability(this.phoneSetup.store.getState());
+    const profile = this.profile.store.getState();
+    const status = walk
+      ? [walk.countdown, walk.escalation, walk.ending, isWaitingForCallEnd(walk)]
+      : [];
+    const inputs = [...status, profile, capability, this.i18n.language];
+    if (shallow(inputs, this.notificationInputs)) return;
+    this.notificationInputs = inputs;
+
     const previous = this.shownNotification;
-    const next =
-      walk && getWalkNotification(this.i18n.t, walk, this.profile.store.getState(), capability);
+    const next = walk && getWalkNotification(this.i18n.t, walk, profile, capability);
     if (JSON.stringify(next) === JSON.stringify(previous)) return;
 
     this.shownNotification = next;
