@@ -222,6 +222,12 @@ describe('an escalation', () => {
     expect(await phone.readCheckIns()).toMatchObject([{ outcome: 'timeout_called_contact' }]);
   });
 
+  it('shows over the lock screen', async () => {
+    const { ports } = await startEscalation();
+
+    expect(ports.deviceStatus.isShownOverLockScreen).toBe(true);
+  });
+
   it('keeps recording her path', async () => {
     const phone = await startEscalation();
 

@@ -145,6 +145,25 @@ describe('the sheet during a prompt', () => {
     expect(phone.getCallTimesS()).toEqual([175]);
   });
 
+  it('restarts the countdown to exactly 30 s, between two ticks', async () => {
+    const phone = await startCheckIn();
+    await phone.wait(0.25);
+
+    phone.services.emergency.openSheet();
+    await phone.wait(40);
+
+    expect(phone.getCallTimesS()).toEqual([150.25]);
+  });
+
+  it('closes with "I\'m okay" from the notification', async () => {
+    const phone = await startCheckIn();
+    phone.services.emergency.openSheet();
+
+    await phone.ports.notifier.pressAction('confirm_ok');
+
+    expect(getSheet(phone).isOpen).toBe(false);
+  });
+
   it('records called_112 and escalates, with no contact call, after a hold with 1 s left', async () => {
     const phone = await startCheckIn();
     await phone.standStill(29);

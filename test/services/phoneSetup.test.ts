@@ -173,6 +173,18 @@ describe.each([
   });
 });
 
+it('replaces a watch that location being switched off may have silenced', async () => {
+  const phone = await startWalk();
+
+  for (const isLocationEnabled of [false, true]) {
+    phone.ports.deviceStatus.switches.isLocationEnabled = isLocationEnabled;
+    await phone.wait(5);
+  }
+
+  const { watches, watchStartCount } = phone.ports.locationSource;
+  expect([watches.size, watchStartCount]).toEqual([1, 2]);
+});
+
 it.each([
   ['good', { accuracyM: 20, ageS: 14, isLocationEnabled: true }],
   ['weak', { accuracyM: 21, ageS: 0, isLocationEnabled: true }],

@@ -97,8 +97,9 @@ describe.each([
   ['airplane_mode', ports => (ports.deviceStatus.switches.isAirplaneModeOn = true)],
   ['tap_required', undefined],
 ])('a timeout in the background that cannot call (%s)', (failureReason, configurePorts) => {
+  const platform = failureReason === 'tap_required' ? 'ios' : 'android';
+
   async function timeOutInBackground() {
-    const platform = failureReason === 'tap_required' ? 'ios' : 'android';
     const phone = await startCheckIn({ platform, configurePorts });
     phone.ports.deviceStatus.setForeground(false);
     await phone.standStill(30);
@@ -120,6 +121,21 @@ describe.each([
       urgency: 'alarm',
       title: expect.stringContaining('Marta was not called'),
     });
+  });
+
+  it('posts that notification anew, since Android does not alert for an update', async () => {
+    const phone = await startCheckIn({ platform, configurePorts });
+    const { notifier } = phone.ports;
+    const showNotification = notifier.show.bind(notifier);
+    const newUrgencies = [];
+    notifier.show = (id, text) => {
+      if (!notifier.visible.has(id)) newUrgencies.push(text.urgency);
+      return showNotification(id, text);
+    };
+
+    await phone.standStill(30);
+
+    expect(newUrgencies).toContain('alarm');
   });
 
   it('keeps the alarm sounding, with no further prompt', async () => {

@@ -112,6 +112,17 @@ describe('lost GPS', () => {
   });
 });
 
+it('prompts and calls on fixes alone, while timers are stalled', async () => {
+  const phone = await startWalk();
+
+  for (let second = 1; second <= 150; second++) {
+    phone.ports.clock.freezeSeconds(1);
+    phone.ports.locationSource.emitFix(createPoint(0));
+  }
+
+  expect(phone.getCallTimesS()).toEqual([150]);
+});
+
 describe('when two reasons are due', () => {
   it('prefers no_gps to not_approaching', async () => {
     const phone = await startWalkTo(FAR_DESTINATION);
