@@ -2,6 +2,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { useWindowTraits } from '../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
 import { AppIcon } from './AppIcon';
@@ -22,6 +23,7 @@ interface ActionButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: 'compact' | 'regular' | 'large';
+  /** Left out where the window is narrow, so the label must stand by itself. */
   icon?: LucideIcon;
   /** Replaces `label` for screen readers. */
   spokenLabel?: string;
@@ -42,6 +44,7 @@ export function ActionButton({
   const { palette } = useAppearance();
   const { text, background } = VARIANTS[variant];
   const isLarge = size === 'large';
+  const { isNarrow } = useWindowTraits();
   return (
     <TouchTarget
       aria-label={spokenLabel}
@@ -54,7 +57,9 @@ export function ActionButton({
         style,
       ]}
     >
-      {icon && <AppIcon icon={icon} color={text} size={isLarge ? 26 : 18} />}
+      {icon && (isLarge || !isNarrow) && (
+        <AppIcon icon={icon} color={text} size={isLarge ? 26 : 18} />
+      )}
       <AppText
         variant={isLarge ? 'sheetTitle' : 'rowTitle'}
         color={text}
@@ -74,11 +79,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  compact: { paddingHorizontal: SPACING.md, gap: 6 },
+  compact: { gap: 6 },
   regular: { minHeight: 54 },
   large: { minHeight: 80, borderRadius: RADIUS.sheet },
   label: { flexShrink: 1 },

@@ -17,5 +17,5 @@ export function ButtonRow({ children }: ButtonRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useContactForm } from '../hooks/useContactForm';
+import { useWindowTraits } from '../hooks/useWindowTraits';
 import { SPACING } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { ButtonRow } from './ButtonRow';
 import { ConfirmSheet } from './ConfirmSheet';
 import { InlineBanner } from './InlineBanner';
 import { ScreenLayout } from './ScreenLayout';
@@ -18,7 +20,10 @@ const COUNTRY_PREFIX = /\+|^\D*00/;
 interface ContactFormLayoutProps {
   header: ReactNode;
   heading?: ReactNode;
-  secondaryButton: ReactNode;
+  /** Beside Save. */
+  footerButton?: ReactNode;
+  /** Below the fields. */
+  children?: ReactNode;
   sheet?: ReactNode;
   onSaved: () => void;
 }
@@ -26,7 +31,8 @@ interface ContactFormLayoutProps {
 export function ContactFormLayout({
   header,
   heading,
-  secondaryButton,
+  footerButton,
+  children,
   sheet,
   onSaved,
 }: ContactFormLayoutProps) {
@@ -38,6 +44,10 @@ export function ContactFormLayout({
   const phoneInputRef = useRef<TextInput>(null);
   const [initialContact] = useState(() => profile.getContact());
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+
+  // On a short screen the introduction gives its room to the error messages.
+  const { isShort } = useWindowTraits();
+  const hasErrors = Object.values(errors).some(Boolean);
 
   usePreventRemove(isEdited, ({ data }) => {
     const isSavedOrDeleted = profile.getContact() !== initialContact;
@@ -58,13 +68,16 @@ export function ContactFormLayout({
   const footer = (
     <>
       {hasSaveFailed && <InlineBanner tone="danger" message={t('storage.saveFailed')} />}
-      <ActionButton label={t('contact.save')} onPress={submit} />
+      <ButtonRow>
+        {footerButton}
+        <ActionButton label={t('contact.save')} onPress={submit} />
+      </ButtonRow>
     </>
   );
   return (
     <ScreenLayout header={header} footer={footer} sheet={discardSheet ?? sheet}>
       {heading}
-      <AppText color="textSecondary">{t('contact.message')}</AppText>
+      {!(isShort && hasErrors) && <AppText color="textSecondary">{t('contact.message')}</AppText>}
       <View style={styles.fields}>
         <TextField
           {...getFieldProps('name')}
@@ -96,7 +109,7 @@ export function ContactFormLayout({
           onSubmitEditing={submit}
         />
       </View>
-      {secondaryButton}
+      {children}
     </ScreenLayout>
   );
 }

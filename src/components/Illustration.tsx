@@ -3,8 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useAppearance } from '../context/AppearanceContext';
-import { RADIUS } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
 import { RouteShapes } from './map/RouteShapes';
 import { getStreetCorner, StreetPattern } from './map/StreetPattern';
 
@@ -23,11 +24,13 @@ const WALKED_POINT_COUNT = 4;
 interface IllustrationProps {
   /** Takes the position dot's place on the route. */
   icon?: LucideIcon;
-  /** `fill` covers the parent. The other sizes are rounded cards. */
+  /** A line of the app's own text, floating under the icon. */
+  caption?: string;
+  /** `fill` covers the parent, `wide` takes the free height, and `small` is a fixed card. */
   size?: 'fill' | 'wide' | 'small';
 }
 
-export function Illustration({ icon, size = 'small' }: IllustrationProps) {
+export function Illustration({ icon, caption, size = 'small' }: IllustrationProps) {
   const { palette, floatingShadow } = useAppearance();
   return (
     <View aria-hidden style={[styles.frame, styles[size], { backgroundColor: palette.mapLand }]}>
@@ -35,7 +38,7 @@ export function Illustration({ icon, size = 'small' }: IllustrationProps) {
         width="100%"
         height="100%"
         viewBox={Object.values(VIEW_BOX).join(' ')}
-        preserveAspectRatio="xMidYMid meet"
+
         style={StyleSheet.absoluteFill}
       >
         <StreetPattern />
@@ -57,6 +60,13 @@ export function Illustration({ icon, size = 'small' }: IllustrationProps) {
           <AppIcon icon={icon} color="textOnFill" size={28} />
         </View>
       )}
+      {caption && (
+        <View style={[styles.caption, floatingShadow, { backgroundColor: palette.card }]}>
+          <AppText variant="rowTitle" isCentered>
+            {caption}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
@@ -64,10 +74,15 @@ export function Illustration({ icon, size = 'small' }: IllustrationProps) {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   fill: { flex: 1 },
-  wide: {
-    width: '100%',
-    aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
-    borderRadius: RADIUS.sheet,
+  wide: { flexGrow: 1, minHeight: 120, borderRadius: RADIUS.sheet },
+  caption: {
+    position: 'absolute',
+    top: '50%',
+    marginTop: 44,
+    maxWidth: '90%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
   },
   small: { width: 250, height: 162, borderRadius: RADIUS.sheet },
   badge: { padding: 14, borderWidth: 3, borderRadius: RADIUS.pill },

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAppearance } from '../context/AppearanceContext';
+import { useWindowTraits } from '../hooks/useWindowTraits';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { TONES, type Tone } from '../theme/tones';
 import { AppIcon } from './AppIcon';
@@ -30,13 +31,14 @@ export function InlineBanner({
 }: InlineBannerProps) {
   const { t } = useTranslation();
   const { palette } = useAppearance();
+  const { hasLargeText } = useWindowTraits();
   const { text, background } = TONES[tone];
   return (
     <Animated.View
       entering={FadeIn.duration(200)}
       style={[styles.banner, { backgroundColor: palette[background] }]}
     >
-      <AppIcon icon={icon} color={text} />
+      {!hasLargeText && <AppIcon icon={icon} color={text} />}
       <View style={styles.content}>
         <AppText
           variant="detail"
@@ -77,6 +79,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 130, padding: 10 },
-  action: { justifyContent: 'center', maxWidth: '100%', paddingLeft: 10, paddingRight: 14 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, padding: 10 },
+  action: {
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    maxWidth: '100%',
+    paddingLeft: 10,
+    paddingRight: 14,
+  },
 });

@@ -3,12 +3,14 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { useWindowTraits } from '../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
 interface ListRowProps {
+  /** Decorative: large text takes its room. */
   leading: ReactNode;
   title: string;
   /** One line each. */
@@ -33,6 +35,7 @@ export function ListRow({
   isDisabled,
 }: ListRowProps) {
   const { palette } = useAppearance();
+  const { hasLargeText } = useWindowTraits();
   const variantStyles = {
     hairline: [styles.hairline, { borderColor: palette.border }],
     card: [styles.card, { borderColor: palette.border, backgroundColor: palette.card }],
@@ -41,7 +44,7 @@ export function ListRow({
   const hasChevron = onPress && value === undefined && !accessory;
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {details.filter(Boolean).map(detail => (

@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAppearance } from '../context/AppearanceContext';
 import { useBackPress } from '../hooks/useBackPress';
 import { useScreenPadding } from '../hooks/useScreenPadding';
+import { useWindowTraits } from '../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 
@@ -36,6 +37,14 @@ export function ModalSheet({
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
+  // Large text would push the buttons out of view, so the message follows them there.
+  const { hasLargeText } = useWindowTraits();
+  const messageText = (
+    <AppText color="textSecondary" isCentered style={styles.message}>
+      {message}
+    </AppText>
+  );
+
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Animated.View
@@ -64,10 +73,9 @@ export function ModalSheet({
           <AppText variant="sheetTitle" role="heading" isCentered>
             {title}
           </AppText>
-          <AppText color="textSecondary" isCentered style={styles.message}>
-            {message}
-          </AppText>
+          {!hasLargeText && messageText}
           {children}
+          {hasLargeText && messageText}
         </BottomSheetScrollView>
       </BottomSheet>
     </View>

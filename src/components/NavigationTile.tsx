@@ -2,7 +2,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useWindowTraits } from '../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -18,7 +18,7 @@ interface NavigationTileProps {
 
 export function NavigationTile({ icon, title, detail, onPress, isDisabled }: NavigationTileProps) {
   const { palette } = useAppearance();
-  const flexBasis = useHasLargeText() ? '100%' : '45%';
+  const flexBasis = useWindowTraits().hasLargeText ? '100%' : '45%';
   return (
     <TouchTarget
       aria-label={title}

@@ -15,12 +15,8 @@ export function ScreenRoot({ children, sheet }: ScreenRootProps) {
   const hasSheet = Boolean(sheet);
   const pointerEvents = useTapGuard(hasSheet) ? 'none' : 'auto';
   return (
-    <View style={[styles.fill, { backgroundColor: palette.background }]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        aria-hidden={hasSheet}
-        style={[styles.fill, { pointerEvents }]}
-      >
+    <View style={[styles.fill, { backgroundColor: palette.background, pointerEvents }]}>
+      <KeyboardAvoidingView behavior="padding" aria-hidden={hasSheet} style={styles.fill}>
         {children}
       </KeyboardAvoidingView>
       {sheet}

@@ -39,6 +39,7 @@ export function StoredList<T extends { id: string }>({
   };
   return (
     <FlatList
+      key={columnCount}
       data={status === 'ready' ? items : []}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}

@@ -24,6 +24,7 @@ export const LIGHT_PALETTE = {
   backdrop: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.16)',
   mediaBackground: '#000000',
+  recording: '#FF453A',
   mapLand: '#EDEFF2',
   mapRoad: '#FFFFFF',
   mapPark: '#D7EAD5',

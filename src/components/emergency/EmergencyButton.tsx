@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { EMERGENCY_NUMBER } from '../../services/CallService';
-import { RADIUS } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
 
 export function EmergencyButton() {
@@ -23,5 +23,5 @@ export function EmergencyButton() {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.pill },
+  button: { minWidth: 68, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill },
 });

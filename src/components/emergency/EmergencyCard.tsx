@@ -22,7 +22,7 @@ export function EmergencyCard() {
       style={[styles.card, { backgroundColor: palette.dangerFill }]}
     >
       <View style={styles.text}>
-        <AppText variant="numeral" color="textOnFill">
+        <AppText variant="numeral" color="textOnFill" style={styles.number}>
           {EMERGENCY_NUMBER}
         </AppText>
         <AppText variant="rowTitle" color="textOnFill">
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.emergencyCard,
   },
   text: { gap: 1 },
+  number: { fontVariant: ['proportional-nums'] },
   halo: {
     position: 'absolute',
     top: SPACING.lg,

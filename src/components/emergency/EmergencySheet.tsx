@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { ActionButton } from '../ActionButton';
 import { InlineBanner } from '../InlineBanner';
 import { ModalSheet } from '../ModalSheet';
@@ -12,6 +13,8 @@ export function EmergencySheet() {
   const { t } = useTranslation();
   const { emergency } = useServices();
   const hasDialerFailed = useStore(emergency.store, sheet => sheet.hasDialerFailed);
+  // Large text would push the hold button out of view, so the position follows it there.
+  const { hasLargeText } = useWindowTraits();
   const handleClose = () => emergency.closeSheet();
 
   // The backdrop covers the 112 button, where the second tap of a double tap lands.
@@ -23,9 +26,10 @@ export function EmergencySheet() {
       closesOnBackdropPress={false}
     >
       {hasDialerFailed && <InlineBanner tone="danger" message={t('emergency.dialerFailed')} />}
-      <PositionCard />
+      {!hasLargeText && <PositionCard />}
       <HoldButton />
       <ActionButton variant="secondary" label={t('common.cancel')} onPress={handleClose} />
+      {hasLargeText && <PositionCard />}
     </ModalSheet>
   );
 }

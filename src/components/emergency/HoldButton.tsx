@@ -14,6 +14,7 @@ import { useStore } from 'zustand';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { EMERGENCY_HOLD_MS } from '../../domain/thresholds';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
@@ -32,6 +33,7 @@ export function HoldButton() {
   const { t } = useTranslation();
   const { palette } = useAppearance();
   const { emergency } = useServices();
+  const { isNarrow } = useWindowTraits();
   const isAwaitingConfirmation = useStore(emergency.store, sheet => sheet.isAwaitingConfirmation);
   const label = t(isAwaitingConfirmation ? 'emergency.confirm' : 'emergency.hold');
 
@@ -76,7 +78,7 @@ export function HoldButton() {
           fillStyle,
         ]}
       />
-      <AppIcon icon={PhoneIcon} color="textOnFill" size={22} />
+      {!isNarrow && <AppIcon icon={PhoneIcon} color="textOnFill" size={22} />}
       <AppText variant="header" color="textOnFill" isCentered style={styles.label}>
         {label}
       </AppText>

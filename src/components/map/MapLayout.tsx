@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { ScreenRoot } from '../ScreenRoot';
 
@@ -12,8 +13,10 @@ interface MapLayoutProps {
   renderMap: (topInset: number) => ReactNode;
   header: ReactNode;
   banners?: ReactNode;
-  /** Stays above the panel's scrolling content, and gives the panel a constant height. */
+  /** Stays above the panel's scrolling content. */
   panelHeader?: ReactNode;
+  /** Gives the panel a constant height, for content that changes as she types. */
+  isPanelTall?: boolean;
   children: ReactNode;
   footer: ReactNode;
   sheet?: ReactNode;
@@ -24,6 +27,7 @@ export function MapLayout({
   header,
   banners,
   panelHeader,
+  isPanelTall,
   children,
   footer,
   sheet,
@@ -33,14 +37,18 @@ export function MapLayout({
   const { height: headerHeight, handleLayout: handleHeaderLayout } = useLayoutSize();
   const { height: bannerHeight, handleLayout: handleBannerLayout } = useLayoutSize();
 
+  // Large text leaves no room over the map, so the banners move into the panel.
+  const { hasLargeText } = useWindowTraits();
+  const hasFloatingBanners = Boolean(banners) && !hasLargeText;
+
   return (
     <ScreenRoot sheet={sheet}>
-      <View style={[styles.mapArea, banners ? styles.mapAreaWithBanners : null]}>
+      <View style={[styles.mapArea, hasFloatingBanners && styles.mapAreaWithBanners]}>
         <View style={styles.map}>{renderMap(headerHeight + bannerHeight)}</View>
         <View onLayout={handleHeaderLayout} style={[styles.header, { paddingTop }]}>
           {header}
         </View>
-        {banners && (
+        {hasFloatingBanners && (
           <View style={styles.bannerArea}>
             <ScrollView
               onLayout={handleBannerLayout}
@@ -56,8 +64,8 @@ export function MapLayout({
         style={[
           styles.panel,
           floatingShadow,
-          { backgroundColor: palette.background, paddingBottom },
-          panelHeader ? styles.tallPanel : null,
+          { backgroundColor: palette.background, borderColor: palette.border, paddingBottom },
+          isPanelTall && styles.tallPanel,
         ]}
       >
         {panelHeader && <View style={styles.section}>{panelHeader}</View>}
@@ -66,6 +74,7 @@ export function MapLayout({
           bounces={false}
           contentContainerStyle={[styles.section, styles.content]}
         >
+          {hasLargeText && banners}
           {children}
         </ScrollView>
         <View style={styles.section}>{footer}</View>
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: 10,
     paddingTop: SPACING.gutter,
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

@@ -1,4 +1,5 @@
 // Draws the route with no map behind it, for when the map has no key or is not ready.
+import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
@@ -6,10 +7,11 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { fitViewport, fromScreenPoint, toScreenPoint, type Viewport } from '../../helpers/viewport';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { MapSurfaceProps } from '../../ports/MapSurface';
+import { AppIcon } from '../AppIcon';
 import { RouteShapes } from './RouteShapes';
 
 /** Leaves room for the pin above the topmost point. */
-const MARGIN = 40;
+const MAX_MARGIN = 40;
 const STREET_LEVEL_SCALE = 1;
 
 interface RouteSketchProps extends MapSurfaceProps {
@@ -28,11 +30,13 @@ export function RouteSketch({
 }: RouteSketchProps) {
   const { palette } = useAppearance();
   const { width, height, handleLayout } = useLayoutSize();
+  const visibleHeight = Math.max(MAX_MARGIN, height - insets.top - insets.bottom);
+  const margin = Math.min(MAX_MARGIN, visibleHeight / 5);
   const rect = {
-    x: MARGIN,
-    y: insets.top + MARGIN,
-    width: width - 2 * MARGIN,
-    height: Math.max(MARGIN, height - insets.top - insets.bottom - 2 * MARGIN),
+    x: MAX_MARGIN,
+    y: height - insets.bottom - visibleHeight + margin,
+    width: width - 2 * MAX_MARGIN,
+    height: visibleHeight - 2 * margin,
   };
   const viewport = fitViewport(focusPoints, rect, STREET_LEVEL_SCALE);
 
@@ -52,6 +56,7 @@ export function RouteSketch({
       onResponderMove={handleTouch}
       style={[StyleSheet.absoluteFill, styles.sketch, { backgroundColor: palette.mapLand }]}
     >
+      {!viewport && <AppIcon icon={MapIcon} color="inputBorder" size={40} />}
       {viewport && (
         <Svg width={width} height={height}>
           {renderBackground?.(viewport)}
@@ -68,5 +73,5 @@ export function RouteSketch({
 }
 
 const styles = StyleSheet.create({
-  sketch: { pointerEvents: 'box-only' },
+  sketch: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-only' },
 });

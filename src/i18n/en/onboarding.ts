@@ -2,7 +2,7 @@
 
 export const ONBOARDING_TEXT = {
   onboarding: {
-    title: 'By your side, on every walk',
+    title: 'By your side,\non every walk',
     walkTitle: 'You walk',
     walkDetail: 'Tuvera follows your progress',
     askTitle: "It asks if you're okay",
@@ -56,7 +56,7 @@ export const ONBOARDING_TEXT = {
     addContact: 'Add a contact',
     call: 'Call',
     callName: 'Call {{name}}',
-    role: 'Your contact',
+    shortLabel: 'Contact',
     genericName: 'your contact',
     delete: 'Delete contact',
     deleteTitle: 'Delete this contact?',

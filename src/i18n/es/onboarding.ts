@@ -2,7 +2,7 @@
 
 export const ONBOARDING_TEXT = {
   onboarding: {
-    title: 'A tu vera, en cada trayecto',
+    title: 'A tu vera,\nen cada trayecto',
     walkTitle: 'Tú caminas',
     walkDetail: 'Tuvera sigue tu avance',
     askTitle: 'Te pregunta si estás bien',
@@ -51,12 +51,12 @@ export const ONBOARDING_TEXT = {
     defaultCountry: 'ES +34',
     phoneHint: '¿De fuera de España? Empieza por + y el prefijo del país.',
     save: 'Guardar contacto',
-    skip: 'Omitir por ahora',
+    skip: 'Omitir',
     add: 'Añadir',
     addContact: 'Añadir un contacto',
     call: 'Llamar',
     callName: 'Llamar a {{name}}',
-    role: 'Tu contacto',
+    shortLabel: 'Contacto',
     genericName: 'tu contacto',
     delete: 'Eliminar contacto',
     deleteTitle: '¿Eliminar este contacto?',

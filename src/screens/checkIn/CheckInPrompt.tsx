@@ -1,25 +1,22 @@
 // "Are you okay?", with its countdown and answers. A real check-in and a practice both use it.
-import CheckIcon from 'lucide-react-native/icons/check';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { InlineBanner } from '../../components/InlineBanner';
 import { ProgressRing } from '../../components/ProgressRing';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusChip } from '../../components/StatusChip';
 import { COUNTDOWN_MS, SECOND_MS } from '../../domain/thresholds';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { usePhoneSetup } from '../../hooks/usePhoneSetup';
 import { useContact } from '../../hooks/useProfile';
 import { describeTimeout } from '../../i18n/checkInText';
 import { SPACING } from '../../theme/metrics';
-import { CallButtons } from './CallButtons';
+import { AnswerButtons } from './AnswerButtons';
 
 const ANNOUNCED_SECONDS = [20, 10, 5];
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface CheckInPromptProps {
   reason: string;
@@ -39,9 +36,7 @@ export function CheckInPrompt({
   const { t } = useTranslation();
   const contact = useContact();
   const { callCapability } = usePhoneSetup();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const hasLargeText = useHasLargeText();
-  const isCompact = isShortWindow || hasLargeText;
+  const { hasLargeText, isShort } = useWindowTraits();
 
   const consequence = describeTimeout(
     t,
@@ -58,32 +53,27 @@ export function CheckInPrompt({
   }, [countdownLabel, remainingSeconds]);
 
   const footer = (
-    <>
-      <ActionButton
-        size="large"
-        icon={CheckIcon}
-        label={t('checkIn.confirmOk')}
-        onPress={onConfirmOk}
-        style={!isCompact && styles.okButton}
-      />
-      <CallButtons contactLabel={t('checkIn.callContact')} onCallContact={onCallContact} />
-    </>
+    <AnswerButtons
+      contactLabel={t('checkIn.callContact')}
+      onConfirmOk={onConfirmOk}
+      onCallContact={onCallContact}
+    />
   );
   return (
     <ScreenLayout footer={footer}>
-      <View style={[styles.content, isCompact && styles.compactContent]}>
+      <View style={[styles.content, isShort && styles.compactContent]}>
         <StatusChip icon={TimerIcon} label={reason} tone="warning" />
-        <AppText variant={isCompact ? 'pageTitle' : 'readout'} role="heading" isCentered>
+        <AppText variant={isShort ? 'pageTitle' : 'readout'} role="heading" isCentered>
           {t('checkIn.title')}
         </AppText>
         <View accessible role="timer" aria-label={countdownLabel}>
           <ProgressRing
             progress={(remainingSeconds * SECOND_MS) / COUNTDOWN_MS}
-            size={isCompact ? 132 : 228}
-            strokeWidth={isCompact ? 10 : 16}
+            size={isShort ? 132 : 228}
+            strokeWidth={isShort ? 10 : 16}
             color="warningText"
           >
-            <AppText variant={isCompact ? 'readout' : 'numeral'}>{remainingSeconds}</AppText>
+            <AppText variant={isShort ? 'readout' : 'numeral'}>{remainingSeconds}</AppText>
             {!hasLargeText && (
               <AppText variant="detail" color="textSecondary">
                 {t('checkIn.seconds')}
@@ -107,5 +97,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
   compactContent: { gap: SPACING.md },
   warning: { alignSelf: 'stretch' },
-  okButton: { marginBottom: SPACING.md },
 });

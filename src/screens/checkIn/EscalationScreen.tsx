@@ -7,19 +7,22 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { PositionCard } from '../../components/emergency/PositionCard';
+import { HeaderBar } from '../../components/HeaderBar';
 import { IconBadge } from '../../components/IconBadge';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useServices } from '../../context/ServicesContext';
 import { useContact } from '../../hooks/useProfile';
 import { useWalk } from '../../hooks/useWalk';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { describeEscalation } from '../../i18n/checkInText';
 import { SPACING } from '../../theme/metrics';
-import { CallButtons } from './CallButtons';
+import { AnswerButtons } from './AnswerButtons';
 
 export function EscalationScreen() {
   const { t } = useTranslation();
   const { monitor } = useServices();
   const contact = useContact();
+  const { isShort } = useWindowTraits();
   const escalation = useWalk(walk => walk.escalation);
   const description = escalation && describeEscalation(t, escalation, contact?.name ?? null);
 
@@ -33,34 +36,36 @@ export function EscalationScreen() {
   const isContactCallPlaced =
     escalation.target === 'contact' && escalation.report?.result === 'call_placed';
   const footer = (
-    <>
-      <CallButtons
-        contactLabel={t(isContactCallPlaced ? 'escalation.callAgain' : 'checkIn.callContact')}
-        onCallContact={() => monitor.callContact()}
-      />
-      <ActionButton
-        label={t('checkIn.confirmOk')}
-        onPress={() => monitor.dispatch({ type: 'ok_confirmed' })}
-        style={styles.okButton}
-      />
-      <ActionButton
-        variant="text"
-        size="compact"
-        label={t('walk.finish')}
-        onPress={() => monitor.finishAfterUnlock()}
-      />
-    </>
+    <AnswerButtons
+      contactLabel={t(isContactCallPlaced ? 'escalation.callAgain' : 'checkIn.callContact')}
+      onConfirmOk={() => monitor.dispatch({ type: 'ok_confirmed' })}
+      onCallContact={() => monitor.callContact()}
+    />
+  );
+  const header = (
+    <HeaderBar
+      trailing={
+        <ActionButton
+          variant="text"
+          size="compact"
+          label={t('walk.finish')}
+          onPress={() => monitor.finishAfterUnlock()}
+        />
+      }
+    />
   );
   return (
-    <ScreenLayout footer={footer}>
+    <ScreenLayout header={header} footer={footer}>
       <View style={styles.content}>
-        <IconBadge
-          icon={isNobodyCalled ? PhoneOffIcon : PhoneOutgoingIcon}
-          tone="warning"
-          size={80}
-          isRound
-        />
-        <AppText variant="sheetTitle" role="heading" isCentered>
+        {!isShort && (
+          <IconBadge
+            icon={isNobodyCalled ? PhoneOffIcon : PhoneOutgoingIcon}
+            tone="warning"
+            size={80}
+            isRound
+          />
+        )}
+        <AppText variant="sheetTitle" role="heading" isCentered style={styles.title}>
           {description.title}
         </AppText>
         <AppText color="textSecondary" isCentered>
@@ -73,6 +78,6 @@ export function EscalationScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
-  okButton: { minHeight: 64 },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  title: { maxWidth: 300 },
 });

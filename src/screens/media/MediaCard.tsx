@@ -13,6 +13,7 @@ import { SECOND_MS } from '../../domain/thresholds';
 import { formatDateTime, formatElapsedTime } from '../../helpers/format';
 import { useHasFile } from '../../hooks/useHasFile';
 import { useLanguage } from '../../hooks/useProfile';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { describePosition } from '../../i18n/positionText';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
@@ -25,6 +26,7 @@ export function MediaCard({ record, onPress }: MediaCardProps) {
   const { t } = useTranslation();
   const { palette } = useAppearance();
   const { media } = useServices();
+  const { hasLargeText, isNarrow } = useWindowTraits();
   const language = useLanguage();
   const { hasFile, handleFileError } = useHasFile(record);
 
@@ -40,7 +42,14 @@ export function MediaCard({ record, onPress }: MediaCardProps) {
     <TouchTarget
       aria-label={`${caption}, ${time}, ${position}`}
       onPress={() => onPress()}
-      style={[styles.card, { backgroundColor: palette.card, borderColor: palette.border }]}
+      style={[
+        styles.card,
+        {
+          width: hasLargeText ? '100%' : '48.3%',
+          backgroundColor: palette.card,
+          borderColor: palette.border,
+        },
+      ]}
     >
       {hasFile && record.kind === 'photo' ? (
         <Image
@@ -63,7 +72,7 @@ export function MediaCard({ record, onPress }: MediaCardProps) {
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="label">{time}</AppText>
+        <AppText variant="label">{isNarrow ? time.replace(' · ', '\n') : time}</AppText>
         <AppText variant="caption" color="textSecondary">
           {position}
         </AppText>
@@ -73,7 +82,7 @@ export function MediaCard({ record, onPress }: MediaCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: '48.3%', borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   picture: { width: '100%', aspectRatio: 1 },
   placeholder: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   text: { padding: 10 },

@@ -7,12 +7,14 @@ import { StateMessage } from '../../components/StateMessage';
 import { StoredList } from '../../components/StoredList';
 import { TitleHeader } from '../../components/TitleHeader';
 import { useServices } from '../../context/ServicesContext';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import type { ScreenProps } from '../../navigation/types';
 import { MediaCard } from './MediaCard';
 
 export function MediaGalleryScreen({ navigation }: ScreenProps<'MediaGallery'>) {
   const { t } = useTranslation();
   const { media } = useServices();
+  const { hasLargeText } = useWindowTraits();
   // The camera replaces this screen, or is returned to, so the grid is read anew after a capture.
   const cameraAction = { label: t('media.openCamera'), onPress: () => navigation.popTo('Camera') };
 
@@ -20,7 +22,7 @@ export function MediaGalleryScreen({ navigation }: ScreenProps<'MediaGallery'>) 
     <ScreenLayout header={<TitleHeader title={t('media.title')} />} isScrollable={false}>
       <StoredList
         list={media.list}
-        columnCount={2}
+        columnCount={hasLargeText ? 1 : 2}
         emptyState={
           <StateMessage
             picture={<Illustration icon={CameraIcon} />}

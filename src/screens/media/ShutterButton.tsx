@@ -47,7 +47,7 @@ export function ShutterButton({
         <View
           style={[
             isRecording ? styles.stopSquare : styles.disc,
-            { backgroundColor: mode === 'photo' ? palette.text : palette.dangerText },
+            { backgroundColor: mode === 'photo' ? palette.text : palette.recording },
           ]}
         />
       </ProgressRing>

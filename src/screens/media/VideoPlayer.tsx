@@ -3,8 +3,10 @@ import PauseIcon from 'lucide-react-native/icons/pause';
 import PlayIcon from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { SECOND_MS } from '../../domain/thresholds';
 import { formatElapsedTime } from '../../helpers/format';
@@ -19,6 +21,7 @@ interface VideoPlayerProps {
 
 export function VideoPlayer({ uri, durationS, onError }: VideoPlayerProps) {
   const { t } = useTranslation();
+  const { palette } = useAppearance();
   const { VideoSurface } = useServices().surfaces;
   const isCovered = useOverlay() !== null;
   const [isPlaying, setIsPlaying] = useState(false);
@@ -41,23 +44,29 @@ export function VideoPlayer({ uri, durationS, onError }: VideoPlayerProps) {
         onEnd={handleEnd}
         onError={onError}
       />
-      <ActionButton
-        variant="secondary"
-        icon={isPlaying ? PauseIcon : PlayIcon}
-        label={times.join(' / ')}
-        spokenLabel={t(isPlaying ? 'media.pause' : 'media.play')}
-        onPress={() => setIsPlaying(!isPlaying)}
-        style={styles.button}
-      />
+      <View style={[styles.controls, { backgroundColor: palette.card }]}>
+        <IconButton
+          icon={isPlaying ? PauseIcon : PlayIcon}
+          label={t(isPlaying ? 'media.pause' : 'media.play')}
+          variant="tinted"
+          onPress={() => setIsPlaying(!isPlaying)}
+        />
+        <AppText variant="label">{times.join(' / ')}</AppText>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  controls: {
     position: 'absolute',
     bottom: SPACING.lg,
     alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xs,
+    paddingRight: SPACING.lg,
     borderRadius: RADIUS.pill,
   },
 });

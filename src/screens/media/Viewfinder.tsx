@@ -124,7 +124,7 @@ export function Viewfinder({ mode, facing, onModeChange, onFlip, onCapture }: Vi
 }
 
 const styles = StyleSheet.create({
-  modes: { alignSelf: 'center', width: 220, marginTop: SPACING.xs },
+  modes: { alignSelf: 'center', width: '70%', marginTop: SPACING.xs },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,13 +21,8 @@ export function ContactSetupScreen() {
           {t('contact.setupTitle')}
         </AppText>
       }
-      secondaryButton={
-        <ActionButton
-          variant="text"
-          size="compact"
-          label={t('contact.skip')}
-          onPress={finishOnboarding}
-        />
+      footerButton={
+        <ActionButton variant="secondary" label={t('contact.skip')} onPress={finishOnboarding} />
       }
       onSaved={finishOnboarding}
     />

@@ -10,9 +10,18 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePhoneSetup } from '../../hooks/usePhoneSetup';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import type { ScreenProps } from '../../navigation/types';
 import { StepHeader } from './StepHeader';
 import { useOnboardingSteps } from './useOnboardingSteps';
+
+/** What each permission lets her see. */
+const CAPTION_KEYS = {
+  location: 'home.gps.good',
+  backgroundLocation: 'notification.walkInProgress',
+  notifications: 'checkIn.title',
+  phone: 'call.result.call_placed',
+} as const;
 
 export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
   const { stepIndex } = route.params;
@@ -21,6 +30,7 @@ export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
   const { readiness } = usePhoneSetup();
   const { permissionNames, stepCount, openStep } = useOnboardingSteps();
   const { run } = useAsyncAction();
+  const { isShort } = useWindowTraits();
   const [hasRefused, setHasRefused] = useState(false);
   const name = permissionNames[stepIndex];
   if (!name) return null;
@@ -59,11 +69,15 @@ export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
       header={<StepHeader stepIndex={stepIndex} stepCount={stepCount} />}
       footer={footer}
     >
-      <AppText variant="pageTitle" role="heading">
+      <Illustration
+        icon={SETUP_ICONS[name]}
+        caption={isShort ? undefined : t(CAPTION_KEYS[name])}
+        size="wide"
+      />
+      <AppText variant={isShort ? 'sheetTitle' : 'pageTitle'} role="heading">
         {t(`onboarding.permission.${name}.title`)}
       </AppText>
       <AppText color="textSecondary">{t(`onboarding.permission.${name}.message`)}</AppText>
-      <Illustration icon={SETUP_ICONS[name]} size="wide" />
     </ScreenLayout>
   );
 }

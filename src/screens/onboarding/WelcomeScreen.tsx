@@ -14,15 +14,17 @@ import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { MapLayout } from '../../components/map/MapLayout';
 import { useServices } from '../../context/ServicesContext';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { useOnboardingSteps } from './useOnboardingSteps';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const { canPlaceCalls } = useServices();
+  const { isShort } = useWindowTraits();
   const { openStep } = useOnboardingSteps();
   return (
     <MapLayout
-      renderMap={() => <Illustration size="fill" />}
+      renderMap={() => !isShort && <Illustration size="fill" />}
       header={<HeaderBar trailing={<EmergencyButton />} />}
       footer={<ActionButton label={t('common.continue')} onPress={() => openStep(0)} />}
     >

@@ -18,6 +18,8 @@ import { useServices } from '../../context/ServicesContext';
 import type { Place } from '../../domain/records';
 import { useSettings } from '../../hooks/useProfile';
 import { useStartWalk } from '../../hooks/useStartWalk';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
+import { PlaceRow } from './PlaceRow';
 import { PreviewMap, type Selection } from './PreviewMap';
 import { SearchResults } from './SearchResults';
 
@@ -29,6 +31,8 @@ export function DestinationSearchScreen() {
   const { startWalk, isBlocked, isAlreadyThere, clearResult } = useStartWalk();
   const [selection, setSelection] = useState<Selection | null>(null);
   const destination = selection?.destination;
+  // On a short screen the list gives way to the map, so that she can reach the pin.
+  const isCollapsed = useWindowTraits().isShort && selection !== null;
 
   useEffect(() => {
     search.open();
@@ -90,9 +94,14 @@ export function DestinationSearchScreen() {
           onSubmit={() => search.submit()}
         />
       }
+      isPanelTall={!isCollapsed}
       footer={footer}
     >
-      <SearchResults selectedPlace={selection?.place ?? null} onSelect={handleSelect} />
+      {isCollapsed ? (
+        <PlaceRow place={selection.place} isSelected onPress={() => changeSelection(null)} />
+      ) : (
+        <SearchResults selectedPlace={selection?.place ?? null} onSelect={handleSelect} />
+      )}
     </MapLayout>
   );
 }

@@ -35,14 +35,15 @@ export function PlaceRow({ place, source, isSelected, onPress, onRemove }: Place
     lastFix ? formatDistance(getDistanceM(lastFix, place), language) : '',
   );
   const { title, locality } = splitPlaceLabel(place.label);
+  const description = source ? t(`search.source.${source}`) : locality;
 
   return (
     <ListRow
       variant={isSelected ? 'selected' : 'hairline'}
       leading={<IconBadge icon={source ? SOURCE_ICONS[source] : MapPinIcon} />}
       title={title}
-      details={[source ? t(`search.source.${source}`) : locality]}
-      value={distance}
+      details={[onRemove && distance ? `${description} · ${distance}` : description]}
+      value={onRemove ? undefined : distance}
       accessory={
         onRemove && (
           <IconButton

@@ -22,15 +22,6 @@ export function ContactEditScreen({ navigation }: ScreenProps<'ContactEdit'>) {
   return (
     <ContactFormLayout
       header={<TitleHeader title={t('contact.title')} />}
-      secondaryButton={
-        hadContact && (
-          <ActionButton
-            variant="destructive"
-            label={t('contact.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-        )
-      }
       sheet={
         isConfirmingDelete && (
           <ConfirmSheet
@@ -43,6 +34,14 @@ export function ContactEditScreen({ navigation }: ScreenProps<'ContactEdit'>) {
         )
       }
       onSaved={navigation.goBack}
-    />
+    >
+      {hadContact && (
+        <ActionButton
+          variant="destructive"
+          label={t('contact.delete')}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
+    </ContactFormLayout>
   );
 }

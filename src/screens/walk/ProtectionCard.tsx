@@ -12,11 +12,14 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { getRemainingSeconds } from '../../domain/checkIn';
 import { SECOND_MS } from '../../domain/thresholds';
 import { formatElapsedTime } from '../../helpers/format';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { usePhoneSetup } from '../../hooks/usePhoneSetup';
 import { useContact } from '../../hooks/useProfile';
 import { useWalk } from '../../hooks/useWalk';
 import { RADIUS, SPACING } from '../../theme/metrics';
+
+/** A longer name would cut off the end of the sentence. */
+const MAX_SHOWN_NAME_LENGTH = 16;
 
 export function ProtectionCard() {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function ProtectionCard() {
   const { palette, floatingShadow } = useAppearance();
   const contact = useContact();
   const { callCapability } = usePhoneSetup();
-  const hasLargeText = useHasLargeText();
+  const { hasLargeText } = useWindowTraits();
   const pauseSeconds = useWalk(({ pauseEndsAtMs, updatedAtMs }) =>
     pauseEndsAtMs === null ? null : getRemainingSeconds(pauseEndsAtMs, updatedAtMs),
   );
@@ -34,7 +37,9 @@ export function ProtectionCard() {
   const warningIcon = isPaused ? PauseIcon : ShieldAlertIcon;
   const title = t(isPaused ? 'walk.checkInsPaused' : 'walk.checkInsOn');
   const protection = contact
-    ? t(`walk.protection.${callCapability}`, { name: contact.name })
+    ? t(`walk.protection.${callCapability}`, {
+        name: contact.name.length > MAX_SHOWN_NAME_LENGTH ? t('contact.genericName') : contact.name,
+      })
     : t('walk.protection.noContact');
   const detail = isPaused
     ? t('walk.resumesIn', { time: formatElapsedTime(pauseSeconds * SECOND_MS) })
@@ -56,9 +61,11 @@ export function ProtectionCard() {
       )}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={hasLargeText ? 1 : 2}>
-          {detail}
-        </AppText>
+        {(!hasLargeText || isPaused) && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </AppText>
+        )}
       </View>
     </TouchTarget>
   );

@@ -70,11 +70,16 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
   const canSave = canSavePath(path);
   const handleDiscard = () => monitor.closeSummary('discarded');
 
+  // The name is in the footer, which stays above the keyboard.
   const footer = canSave ? (
-    <ButtonRow>
-      <ActionButton variant="secondary" label={t('common.discard')} onPress={handleDiscard} />
-      <ActionButton icon={StarIcon} label={t('summary.save')} onPress={nameForm.submit} />
-    </ButtonRow>
+    <>
+      <RouteNameField {...nameForm.fieldProps} />
+      {nameForm.hasSaveFailed && <InlineBanner tone="danger" message={t('storage.saveFailed')} />}
+      <ButtonRow>
+        <ActionButton variant="secondary" label={t('common.discard')} onPress={handleDiscard} />
+        <ActionButton icon={StarIcon} label={t('summary.save')} onPress={nameForm.submit} />
+      </ButtonRow>
+    </>
   ) : (
     <ActionButton label={t('summary.done')} onPress={handleDiscard} />
   );
@@ -116,12 +121,7 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
           label={t('summary.checkIns', { count: checkInCount })}
         />
       </MetricRow>
-      {canSave ? (
-        <RouteNameField {...nameForm.fieldProps} />
-      ) : (
-        <InlineBanner tone="neutral" message={t('summary.tooShort')} />
-      )}
-      {nameForm.hasSaveFailed && <InlineBanner tone="danger" message={t('storage.saveFailed')} />}
+      {!canSave && <InlineBanner tone="neutral" message={t('summary.tooShort')} />}
     </MapLayout>
   );
 }

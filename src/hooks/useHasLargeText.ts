@@ -1,8 +1,0 @@
-// Whether the system's text size is large enough to need a simpler layout.
-import { useWindowDimensions } from 'react-native';
-
-const LARGE_FONT_SCALE = 1.3;
-
-export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-}
