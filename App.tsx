@@ -25,7 +25,7 @@ export default function App({ services }: AppProps) {
         <ServicesProvider services={services}>
           <AppearanceProvider>
             <SchemeStatusBar />
-            <View aria-hidden={isEmergencySheetOpen} style={styles.fill}>
+            <View collapsable={false} aria-hidden={isEmergencySheetOpen} style={styles.fill}>
               {launchStatus === 'ready' ? (
                 <AppContent />
               ) : (

@@ -4,24 +4,15 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { useWindowTraits } from '../hooks/useWindowTraits';
 import { RADIUS, SPACING } from '../theme/metrics';
-import type { ColorName } from '../theme/palettes';
+import { BUTTON_VARIANTS } from '../theme/tones';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
-const VARIANTS = {
-  primary: { text: 'textOnFill', background: 'accentFill' },
-  secondary: { text: 'text', background: 'surfaceSecondary' },
-  tinted: { text: 'accentText', background: 'accentTint' },
-  emergency: { text: 'textOnFill', background: 'dangerFill' },
-  destructive: { text: 'dangerText', background: 'dangerTint' },
-  text: { text: 'accentText', background: null },
-} satisfies Record<string, { text: ColorName; background: ColorName | null }>;
-
 interface ActionButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof BUTTON_VARIANTS;
   size?: 'compact' | 'regular' | 'large';
   /** Left out where the window is narrow, so the label must stand by itself. */
   icon?: LucideIcon;
@@ -42,7 +33,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps) {
   const { palette } = useAppearance();
-  const { text, background } = VARIANTS[variant];
+  const { text, background } = BUTTON_VARIANTS[variant];
   const isLarge = size === 'large';
   const { isNarrow } = useWindowTraits();
   return (

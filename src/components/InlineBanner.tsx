@@ -38,7 +38,11 @@ export function InlineBanner({
       entering={FadeIn.duration(200)}
       style={[styles.banner, { backgroundColor: palette[background] }]}
     >
-      {!hasLargeText && <AppIcon icon={icon} color={text} />}
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <AppIcon icon={icon} color={text} />
+        </View>
+      )}
       <View style={styles.content}>
         <AppText
           variant="detail"
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.button,
   },
+  icon: { alignSelf: 'flex-start', marginTop: 14 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, padding: 10 },
   action: {

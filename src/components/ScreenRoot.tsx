@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
-import { useTapGuard } from '../hooks/useTapGuard';
+import { TapGuard } from './TapGuard';
 
 interface ScreenRootProps {
   children: ReactNode;
@@ -13,13 +13,19 @@ interface ScreenRootProps {
 export function ScreenRoot({ children, sheet }: ScreenRootProps) {
   const { palette } = useAppearance();
   const hasSheet = Boolean(sheet);
-  const pointerEvents = useTapGuard(hasSheet) ? 'none' : 'auto';
   return (
-    <View style={[styles.fill, { backgroundColor: palette.background, pointerEvents }]}>
-      <KeyboardAvoidingView behavior="padding" aria-hidden={hasSheet} style={styles.fill}>
-        {children}
-      </KeyboardAvoidingView>
-      {sheet}
+    <View style={[styles.fill, { backgroundColor: palette.background }]}>
+      <TapGuard contentKey={hasSheet}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          collapsable={false}
+          aria-hidden={hasSheet}
+          style={styles.fill}
+        >
+          {children}
+        </KeyboardAvoidingView>
+        {sheet}
+      </TapGuard>
     </View>
   );
 }

@@ -2,10 +2,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { TapGuard } from '../components/TapGuard';
 import { useServices } from '../context/ServicesContext';
 import { getWalkPhase } from '../domain/walkState';
 import { useOverlay } from '../hooks/useOverlay';
-import { useTapGuard } from '../hooks/useTapGuard';
 import { useWalk } from '../hooks/useWalk';
 import { CheckInOverlay } from '../screens/checkIn/CheckInOverlay';
 import { CrashScreen } from '../screens/home/CrashScreen';
@@ -16,12 +16,12 @@ export function AppContent() {
   const phase = useWalk(getWalkPhase);
   const isEmergencySheetOpen = useStore(useServices().emergency.store, ({ isOpen }) => isOpen);
   // Start, Finish, Discard, Cancel and the call buttons take each other's position on screen.
-  const isIgnoringTouches = useTapGuard(`${overlay} ${phase} ${isEmergencySheetOpen}`);
+  const contentKey = `${overlay} ${phase} ${isEmergencySheetOpen}`;
   const renderFallback = (retry: () => void) => <CrashScreen onRetry={retry} />;
 
   return (
-    <View style={[styles.fill, isIgnoringTouches && styles.ignoringTouches]}>
-      <View aria-hidden={overlay !== null} style={styles.fill}>
+    <TapGuard contentKey={contentKey}>
+      <View collapsable={false} aria-hidden={overlay !== null} style={styles.fill}>
         <ErrorBoundary renderFallback={renderFallback}>
           <RootNavigator />
         </ErrorBoundary>
@@ -33,11 +33,10 @@ export function AppContent() {
           </ErrorBoundary>
         </View>
       )}
-    </View>
+    </TapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  ignoringTouches: { pointerEvents: 'none' },
 });

@@ -56,7 +56,11 @@ export function RouteSketch({
       onResponderMove={handleTouch}
       style={[StyleSheet.absoluteFill, styles.sketch, { backgroundColor: palette.mapLand }]}
     >
-      {!viewport && <AppIcon icon={MapIcon} color="inputBorder" size={40} />}
+      {!viewport && (
+        <View style={{ marginTop: insets.top, marginBottom: insets.bottom }}>
+          <AppIcon icon={MapIcon} color="inputBorder" size={32} />
+        </View>
+      )}
       {viewport && (
         <Svg width={width} height={height}>
           {renderBackground?.(viewport)}

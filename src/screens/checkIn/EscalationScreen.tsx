@@ -44,9 +44,10 @@ export function EscalationScreen() {
   );
   const header = (
     <HeaderBar
-      trailing={
+      leading={
         <ActionButton
-          variant="text"
+          variant="secondary"
+          style={styles.finishButton}
           size="compact"
           label={t('walk.finish')}
           onPress={() => monitor.finishAfterUnlock()}
@@ -80,4 +81,5 @@ export function EscalationScreen() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   title: { maxWidth: 300 },
+  finishButton: { paddingHorizontal: SPACING.lg },
 });

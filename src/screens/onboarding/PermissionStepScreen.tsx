@@ -7,6 +7,7 @@ import { SETUP_ICONS } from '../../components/banners/setupIcons';
 import { Illustration } from '../../components/Illustration';
 import { InlineBanner } from '../../components/InlineBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TapGuard } from '../../components/TapGuard';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePhoneSetup } from '../../hooks/usePhoneSetup';
@@ -30,7 +31,7 @@ export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
   const { readiness } = usePhoneSetup();
   const { permissionNames, stepCount, openStep } = useOnboardingSteps();
   const { run } = useAsyncAction();
-  const { isShort } = useWindowTraits();
+  const { hasLargeText, isShort } = useWindowTraits();
   const [hasRefused, setHasRefused] = useState(false);
   const name = permissionNames[stepIndex];
   if (!name) return null;
@@ -64,20 +65,25 @@ export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
         />
       </>
     );
+  // Continue takes the position of "Not now", and a double tap would skip the warning.
   return (
-    <ScreenLayout
-      header={<StepHeader stepIndex={stepIndex} stepCount={stepCount} />}
-      footer={footer}
-    >
-      <Illustration
-        icon={SETUP_ICONS[name]}
-        caption={isShort ? undefined : t(CAPTION_KEYS[name])}
-        size="wide"
-      />
-      <AppText variant={isShort ? 'sheetTitle' : 'pageTitle'} role="heading">
-        {t(`onboarding.permission.${name}.title`)}
-      </AppText>
-      <AppText color="textSecondary">{t(`onboarding.permission.${name}.message`)}</AppText>
-    </ScreenLayout>
+    <TapGuard contentKey={hasRefused}>
+      <ScreenLayout
+        header={<StepHeader stepIndex={stepIndex} stepCount={stepCount} />}
+        footer={footer}
+      >
+        {!hasLargeText && (
+          <Illustration
+            icon={SETUP_ICONS[name]}
+            caption={isShort ? undefined : t(CAPTION_KEYS[name])}
+            size="wide"
+          />
+        )}
+        <AppText variant={isShort ? 'sheetTitle' : 'pageTitle'} role="heading">
+          {t(`onboarding.permission.${name}.title`)}
+        </AppText>
+        <AppText color="textSecondary">{t(`onboarding.permission.${name}.message`)}</AppText>
+      </ScreenLayout>
+    </TapGuard>
   );
 }

@@ -25,7 +25,11 @@ export function WelcomeScreen() {
   return (
     <MapLayout
       renderMap={() => !isShort && <Illustration size="fill" />}
-      header={<HeaderBar trailing={<EmergencyButton />} />}
+      header={
+        <HeaderBar trailing={<EmergencyButton />}>
+          <AppText variant="sheetTitle">{t('common.appName')}</AppText>
+        </HeaderBar>
+      }
       footer={<ActionButton label={t('common.continue')} onPress={() => openStep(0)} />}
     >
       <StorageBanners />

@@ -20,6 +20,8 @@ export function useOnboardingSteps() {
   );
 
   function openStep(stepIndex: number) {
+    // After the first tap of a double tap, the next step is already on the stack.
+    if (!navigation.isFocused()) return;
     if (stepIndex < permissionNames.length) navigation.push('PermissionStep', { stepIndex });
     else navigation.navigate('ContactSetup');
   }

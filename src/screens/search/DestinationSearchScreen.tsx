@@ -30,9 +30,10 @@ export function DestinationSearchScreen() {
   const { homePlace } = useSettings();
   const { startWalk, isBlocked, isAlreadyThere, clearResult } = useStartWalk();
   const [selection, setSelection] = useState<Selection | null>(null);
+  const { hasLargeText, isShort } = useWindowTraits();
   const destination = selection?.destination;
   // On a short screen the list gives way to the map, so that she can reach the pin.
-  const isCollapsed = useWindowTraits().isShort && selection !== null;
+  const isCollapsed = isShort && selection !== null;
 
   useEffect(() => {
     search.open();
@@ -55,13 +56,18 @@ export function DestinationSearchScreen() {
   }
 
   const isHome = destination !== undefined && destination === homePlace;
-  const footer = (
+  const notes = (
     <>
       <StartBanners isAlreadyThere={isAlreadyThere} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {destination && `${t('search.dragHint')}\n`}
         {t('search.attribution')}
       </AppText>
+    </>
+  );
+  const footer = (
+    <>
+      {!hasLargeText && notes}
       <ButtonRow>
         {destination && (
           <ActionButton
@@ -102,6 +108,7 @@ export function DestinationSearchScreen() {
       ) : (
         <SearchResults selectedPlace={selection?.place ?? null} onSelect={handleSelect} />
       )}
+      {hasLargeText && notes}
     </MapLayout>
   );
 }

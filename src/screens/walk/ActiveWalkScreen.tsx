@@ -24,7 +24,7 @@ export function ActiveWalkScreen() {
   const isFocused = useIsFocused();
   const isCovered = useOverlay() !== null;
   // Back would leave the app and hide the walk, so it asks instead.
-  useBackPress(isFocused && !isCovered, () => setOpenSheet('finish'));
+  useBackPress(isFocused && !isCovered && !openSheet, () => setOpenSheet('finish'));
 
   const handleFinish = () => monitor.dispatch({ type: 'finish_requested' });
   const handleCloseSheet = () => setOpenSheet(null);

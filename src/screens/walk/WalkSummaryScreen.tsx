@@ -31,6 +31,7 @@ import {
 } from '../../helpers/format';
 import { useLanguage } from '../../hooks/useProfile';
 import { useRouteNameForm } from '../../hooks/useRouteNameForm';
+import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { SPACING } from '../../theme/metrics';
 
 const BADGES = {
@@ -70,10 +71,12 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
   const canSave = canSavePath(path);
   const handleDiscard = () => monitor.closeSummary('discarded');
 
-  // The name is in the footer, which stays above the keyboard.
+  // The footer stays above the keyboard, and holds the name unless large text leaves no room.
+  const { hasLargeText } = useWindowTraits();
+  const nameField = <RouteNameField {...nameForm.fieldProps} />;
   const footer = canSave ? (
     <>
-      <RouteNameField {...nameForm.fieldProps} />
+      {!hasLargeText && nameField}
       {nameForm.hasSaveFailed && <InlineBanner tone="danger" message={t('storage.saveFailed')} />}
       <ButtonRow>
         <ActionButton variant="secondary" label={t('common.discard')} onPress={handleDiscard} />
@@ -97,7 +100,7 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
       footer={footer}
     >
       <View style={styles.heading}>
-        <IconBadge {...BADGES[ending.cause]} size={48} isRound />
+        {!hasLargeText && <IconBadge {...BADGES[ending.cause]} size={48} isRound />}
         <View style={styles.headingText}>
           <AppText variant="sheetTitle" role="heading">
             {t(`summary.title.${ending.cause}`)}
@@ -107,6 +110,7 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
           </AppText>
         </View>
       </View>
+      {canSave && hasLargeText && nameField}
       <MetricRow>
         <MetricTile
           value={formatDistance(path.distanceM, language)}
