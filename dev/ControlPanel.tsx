@@ -80,6 +80,7 @@ export function ControlPanel({ preview }: { preview: Preview }) {
         {renderSelect('Motion', walker, 'motion', MOTIONS)}
         {renderSelect('Clock ×', preview, 'clockSpeed', CLOCK_SPEEDS)}
         {renderCheckbox('GPS signal', walker, 'hasGps')}
+        <button onClick={() => walker.returnToStart()}>Return to start</button>
       </fieldset>
       <fieldset>
         <legend>App</legend>

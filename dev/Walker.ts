@@ -6,6 +6,7 @@ import type { FakePorts } from '../test/fakes/createFakePorts';
 import { createStreetPath, getStreetPoint } from './sampleData';
 
 const SPEED_MPS = 1.4;
+const START = getStreetPoint(0, 0);
 const FREE_WALK_PATH = createStreetPath(
   [0, 0],
   [1, 0],
@@ -22,7 +23,7 @@ export const MOTIONS = ['stop', 'walk', 'turn away'] as const;
 export class Walker {
   motion: (typeof MOTIONS)[number] = 'stop';
   hasGps = true;
-  position = getStreetPoint(0, 0);
+  position = START;
   private walkId: string | null = null;
   private waypoints: GeoPoint[] = [];
 
@@ -33,6 +34,10 @@ export class Walker {
     if (this.hasGps && this.ports.deviceStatus.switches.isLocationEnabled) {
       this.ports.locationSource.emitFix({ ...this.position, accuracyM: 8 });
     }
+  }
+
+  returnToStart(): void {
+    this.position = START;
   }
 
   private move(walk: WalkState): void {

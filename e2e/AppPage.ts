@@ -50,6 +50,16 @@ export class AppPage {
     for (const label of labels) await (await this.findButton(label)).click();
   }
 
+  /** Returns true when the whole button is inside the window, with no scrolling. */
+  async isButtonInView(label: string): Promise<boolean> {
+    const box = await (await this.findButton(label)).boundingBox();
+    const viewport = this.page.viewportSize();
+    if (!box || !viewport) return false;
+    return (
+      box.y >= 0 && box.y + box.height <= viewport.height && box.x + box.width <= viewport.width
+    );
+  }
+
   async choose(label: string): Promise<void> {
     await this.phone.getByRole('radio', { name: label }).click();
   }

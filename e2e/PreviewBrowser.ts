@@ -44,6 +44,10 @@ export class PreviewBrowser {
     return page;
   }
 
+  async closePages(): Promise<void> {
+    for (const context of this.browser.contexts()) await context.close();
+  }
+
   async stop(): Promise<void> {
     await this.browser.close();
     await this.server.close();
