@@ -1,4 +1,4 @@
-// The pairs of text and background colours that chips, banners and icon badges use.
+// The pairs of text and background colours that chips, banners, icon badges and buttons use.
 import type { ColorName } from './palettes';
 
 export const TONES = {
@@ -10,3 +10,12 @@ export const TONES = {
 } satisfies Record<string, { text: ColorName; background: ColorName }>;
 
 export type Tone = keyof typeof TONES;
+
+export const BUTTON_VARIANTS = {
+  primary: { text: 'textOnFill', background: 'accentFill' },
+  secondary: { text: 'text', background: 'surfaceSecondary' },
+  tinted: { text: 'accentText', background: 'accentTint' },
+  emergency: { text: 'textOnFill', background: 'dangerFill' },
+  destructive: { text: 'dangerText', background: 'dangerTint' },
+  text: { text: 'accentText', background: null },
+} satisfies Record<string, { text: ColorName; background: ColorName | null }>;
