@@ -142,8 +142,15 @@ it('goes from a fresh install through onboarding to a shared photo', async () =>
 it('keeps the walk running after a double click on Start', async () => {
   const app = await openHome();
   await app.press('Take me to', 'Calle de Olid 14');
+  await (await app.findButton('Start')).hover();
+  // Stopped timers keep the two clicks within the guard's duration, however slow the machine.
+  await app.page.clock.install({ time: 0 });
+  await app.page.clock.pauseAt(60_000);
 
-  await (await app.findButton('Start')).dblclick({ delay: 80 });
+  for (let clickCount = 1; clickCount <= 2; clickCount++) {
+    await app.page.mouse.down({ clickCount });
+    await app.page.mouse.up({ clickCount });
+  }
 
   assert.equal(await app.run(({ services }) => services.monitor.getWalk()?.ending), null);
 });
