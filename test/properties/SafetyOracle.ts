@@ -18,6 +18,7 @@ export class SafetyOracle {
   contactNumber: string | null = null;
   /** True while the step in progress is her own answer, call or Finish. */
   isUserActing = false;
+  hasClockChanged = false;
   holdStartedAtMs: number | null = null;
   confirmStepCount = 0;
   openPrompt: Prompt | null = null;
@@ -103,6 +104,8 @@ export class SafetyOracle {
     if (walk.ending) this.endedWalkIds.add(walk.id);
     if (!promptId || this.openPrompt) return;
     if (promptId === killedPrompt?.id) {
+      // A new process measures its downtime in wall time, so a clock change counts as downtime.
+      if (this.hasClockChanged) killedPrompt.openedAtMs = -Infinity;
       this.openPrompt = killedPrompt;
       return;
     }

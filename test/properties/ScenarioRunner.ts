@@ -77,6 +77,7 @@ class ScenarioRunner {
       case 'restart':
         return this.restart(step.downtimeS);
       case 'shiftClock':
+        this.safety.hasClockChanged = true;
         return clock.shiftWallTime(step.offsetMs);
       case 'setCondition':
         if (step.name === 'background' && step.isOn) this.safety.cancelConfirmation();
