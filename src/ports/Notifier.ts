@@ -15,7 +15,8 @@ export interface NotificationText {
   title: string;
   body: string;
   /**
-   * `alarm`: full screen or time-sensitive, and silent because AlarmPlayer sounds.
+   * `alarm`: full screen or time-sensitive, and silent because AlarmPlayer sounds. On iOS it
+   * also plays the tone once, since the media volume may be zero.
    * `warning`: heads-up or time-sensitive, with the system sound.
    * `status`: silent.
    */

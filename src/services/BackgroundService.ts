@@ -1,8 +1,7 @@
 // Keeps the process alive during a walk, and keeps a warning scheduled for the case that it dies.
 import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
-import { HEARTBEAT_INTERVAL_MS, WATCHDOG_DELAY_MS } from '../domain/thresholds';
+import { HEARTBEAT_INTERVAL_MS, MINUTE_MS, WATCHDOG_DELAY_MS } from '../domain/thresholds';
 import { isWalkRunning, type WalkState } from '../domain/walkState';
 import { runBestEffort } from '../helpers/runBestEffort';
 import type { Ports } from '../ports';
@@ -13,8 +12,8 @@ import type { WalkStore } from './walkStore';
 
 export class BackgroundService {
   readonly store = createStore(() => ({ hasStartFailed: false }));
-  /** Null while the task is not running. */
-  private taskText: BackgroundTaskText | null = null;
+  /** Identifies the notification's text. Null while the task is not running. */
+  private taskTextKey: string | null = null;
   /** Increases with each stop, so that the failure of an earlier start is ignored. */
   private stopCount = 0;
   private watchdog: { scheduledAtMs: number; language: string } | null = null;
@@ -40,27 +39,34 @@ export class BackgroundService {
   private update(): void {
     const { walk } = this.walkStore.getState();
     if (!isWalkRunning(walk)) return this.stop();
-    this.updateTask(getBackgroundTaskText(this.i18n.t, walk));
+    this.updateTask(walk);
     this.postponeWatchdog(walk);
   }
 
-  private updateTask(text: BackgroundTaskText): void {
-    if (!this.taskText) return void this.startTask(text);
-    if (shallow(text, this.taskText)) return;
-    this.taskText = text;
+  /** Translates only when the text changes, since this runs on every tick and fix. */
+  private updateTask({ pauseEndsAtMs, updatedAtMs }: WalkState): void {
+    const { language, t } = this.i18n;
+    const pauseMinutes =
+      pauseEndsAtMs === null ? null : Math.ceil((pauseEndsAtMs - updatedAtMs) / MINUTE_MS);
+    const textKey = `${language} ${pauseMinutes}`;
+    if (textKey === this.taskTextKey) return;
+
+    const text = getBackgroundTaskText(t, pauseMinutes);
+    if (!this.taskTextKey) return void this.startTask(text, textKey);
+    this.taskTextKey = textKey;
     runBestEffort(() => this.ports.backgroundTask.update(text));
   }
 
-  private async startTask(text: BackgroundTaskText): Promise<void> {
+  private async startTask(text: BackgroundTaskText, textKey: string): Promise<void> {
     const hasPermission = this.phoneSetup.store.getState().permissions.location === 'granted';
     if (!hasPermission || this.store.getState().hasStartFailed) return;
     const { stopCount } = this;
-    this.taskText = text;
+    this.taskTextKey = textKey;
     try {
       await this.ports.backgroundTask.start(text);
     } catch {
       if (stopCount !== this.stopCount) return;
-      this.taskText = null;
+      this.taskTextKey = null;
       this.store.setState({ hasStartFailed: true });
     }
   }
@@ -79,10 +85,10 @@ export class BackgroundService {
 
   private stop(): void {
     if (this.watchdog) runBestEffort(() => this.ports.notifier.cancel('monitoring_stopped'));
-    if (this.taskText) runBestEffort(() => this.ports.backgroundTask.stop());
+    if (this.taskTextKey) runBestEffort(() => this.ports.backgroundTask.stop());
     this.stopCount++;
     this.watchdog = null;
-    this.taskText = null;
+    this.taskTextKey = null;
     this.store.setState({ hasStartFailed: false });
   }
 }

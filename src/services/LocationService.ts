@@ -14,6 +14,7 @@ export class LocationService {
   readonly store = createStore<{ lastFix: Fix | null }>(() => ({ lastFix: null }));
   private stopWatch: Unsubscribe | null = null;
   private cancelRetry: Unsubscribe | null = null;
+  private lastFixWallOffsetMs = 0;
 
   constructor(
     private readonly ports: Ports,
@@ -51,18 +52,34 @@ export class LocationService {
   }
 
   private start(): void {
+    this.addSleepToFixAge();
     const { clock, locationSource } = this.ports;
     let timeline = createFixTimeline(clock.getMonotonicTimeMs(), clock.getWallTimeMs());
     const handleFix = (rawFix: RawFix) => {
       const result = validateFix(timeline, rawFix, clock.getMonotonicTimeMs());
       timeline = result.timeline;
-      if (result.fix) this.store.setState({ lastFix: result.fix });
+      if (!result.fix) return;
+      this.lastFixWallOffsetMs = this.getWallOffsetMs();
+      this.store.setState({ lastFix: result.fix });
     };
     try {
       this.stopWatch = locationSource.watchPosition(handleFix, () => this.scheduleRetry());
     } catch {
       this.scheduleRetry();
     }
+  }
+
+  /** An iPhone's monotonic clock stops while it sleeps, so last night's fix would look recent. */
+  private addSleepToFixAge(): void {
+    const { lastFix } = this.store.getState();
+    const sleepMs = this.getWallOffsetMs() - this.lastFixWallOffsetMs;
+    if (!lastFix || sleepMs <= 0 || isWalkRunning(this.walkStore.getState().walk)) return;
+    this.lastFixWallOffsetMs += sleepMs;
+    this.store.setState({ lastFix: { ...lastFix, timeMs: lastFix.timeMs - sleepMs } });
+  }
+
+  private getWallOffsetMs(): number {
+    return this.ports.clock.getWallTimeMs() - this.ports.clock.getMonotonicTimeMs();
   }
 
   private scheduleRetry(): void {

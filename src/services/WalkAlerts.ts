@@ -8,7 +8,7 @@ import { runBestEffort } from '../helpers/runBestEffort';
 import type { Ports } from '../ports';
 import type { NotificationId } from '../ports/Notifier';
 import type { AlarmService } from './AlarmService';
-import { getCallCapability, type PhoneSetupService } from './PhoneSetupService';
+import type { PhoneSetupService } from './PhoneSetupService';
 import type { ProfileService } from './ProfileService';
 import { getWalkNotification, type WalkNotification } from './walkNotifications';
 import type { WalkStore } from './walkStore';
@@ -45,7 +45,9 @@ export class WalkAlerts {
       this.updateLockScreen(Boolean(walk?.countdown ?? walk?.escalation));
       this.updateNotification(walk);
     });
-    i18n.on('languageChanged', () => this.updateNotification(walkStore.getState().walk));
+    const refreshNotification = () => this.updateNotification(walkStore.getState().walk);
+    i18n.on('languageChanged', refreshNotification);
+    phoneSetup.store.subscribe(refreshNotification);
   }
 
   /** Removes the notifications that a killed process left behind. Call it before recovery. */
@@ -61,17 +63,17 @@ export class WalkAlerts {
 
   private updateNotification(walk: WalkState | null): void {
     const { notifier } = this.ports;
-    const capability = getCallCapability(this.phoneSetup.store.getState());
+    const setup = this.phoneSetup.store.getState();
     const profile = this.profile.store.getState();
     const status = walk
       ? [walk.countdown, walk.escalation, walk.ending, isWaitingForCallEnd(walk)]
       : [];
-    const inputs = [...status, profile, capability, this.i18n.language];
+    const inputs = [...status, profile, setup, this.i18n.language];
     if (shallow(inputs, this.notificationInputs)) return;
     this.notificationInputs = inputs;
 
     const previous = this.shownNotification;
-    const next = walk && getWalkNotification(this.i18n.t, walk, profile, capability);
+    const next = walk && getWalkNotification(this.i18n.t, walk, profile, setup);
     if (JSON.stringify(next) === JSON.stringify(previous)) return;
 
     this.shownNotification = next;

@@ -3,11 +3,12 @@ import type { TFunction } from 'i18next';
 import { isWaitingForCallEnd } from '../domain/checkIn';
 import { isAlarmAwaitingResponse } from '../domain/escalation';
 import type { CallCapability } from '../domain/phoneSetup';
-import { MINUTE_MS } from '../domain/thresholds';
+
 import type { WalkState } from '../domain/walkState';
 import { describeCheckInReason, describeEscalation, describeTimeout } from '../i18n/checkInText';
 import type { BackgroundTaskText } from '../ports/BackgroundTask';
 import type { NotificationAction, NotificationId, NotificationText } from '../ports/Notifier';
+import { getCallCapability, type PhoneSetup } from './PhoneSetupService';
 import type { Profile } from './ProfileService';
 
 export interface WalkNotification {
@@ -20,15 +21,24 @@ export function getWalkNotification(
   t: TFunction,
   walk: WalkState,
   { contact, settings }: Profile,
-  capability: CallCapability,
+  setup: PhoneSetup,
 ): WalkNotification | null {
   const contactName = contact?.name ?? null;
+  const capability = getCallCapability(setup);
+  // In the foreground the screen shows the same, and a heads-up notification would cover it.
+  const alarmUrgency = setup.isInForeground ? 'status' : 'alarm';
 
   if (walk.countdown && walk.lastCheckIn) {
     const reason = describeCheckInReason(t, walk.lastCheckIn.reason, settings.sensitivity);
     const consequence = describeTimeout(t, contactName, capability, isWaitingForCallEnd(walk));
     const actions = listActions(t, contactName, capability);
-    const text = createText(t, 'alarm', t('checkIn.title'), `${reason}. ${consequence}`, actions);
+    const text = createText(
+      t,
+      alarmUrgency,
+      t('checkIn.title'),
+      `${reason}. ${consequence}`,
+      actions,
+    );
     return { id: 'check_in', text };
   }
   if (walk.escalation) {
@@ -36,7 +46,7 @@ export function getWalkNotification(
     const hasFailed = walk.escalation.report?.result === 'failed';
     const quietUrgency = hasFailed ? 'warning' : 'status';
     // Until the call is reported the notification is quiet, so that it cannot cover the call screen.
-    const urgency = isAlarmAwaitingResponse(walk) ? 'alarm' : quietUrgency;
+    const urgency = isAlarmAwaitingResponse(walk) ? alarmUrgency : quietUrgency;
     const actions = listActions(t, contactName, capability);
     const text = createText(t, urgency, title, detail, actions);
     return { id: 'escalation', text };
@@ -52,11 +62,14 @@ export function getWatchdogText(t: TFunction): NotificationText {
   return createText(t, 'warning', t('notification.stoppedTitle'), t('notification.stoppedBody'));
 }
 
-export function getBackgroundTaskText(t: TFunction, walk: WalkState): BackgroundTaskText {
+export function getBackgroundTaskText(
+  t: TFunction,
+  pauseMinutes: number | null,
+): BackgroundTaskText {
   const title = t('notification.walkInProgress');
-  if (walk.pauseEndsAtMs === null) return { title, body: t('walk.checkInsOn') };
-  const minutes = Math.ceil((walk.pauseEndsAtMs - walk.updatedAtMs) / MINUTE_MS);
-  return { title, body: t('notification.pausedBody', { minutes }) };
+  if (pauseMinutes === null) return { title, body: t('walk.checkInsOn') };
+
+  return { title, body: t('notification.pausedBody', { minutes: pauseMinutes }) };
 }
 
 function listActions(

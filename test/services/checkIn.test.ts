@@ -12,8 +12,16 @@ describe.each(['android', 'ios'])('a prompt on %s', platform => {
     expect(ports.deviceStatus.isShownOverLockScreen).toBe(true);
   });
 
-  it('posts an urgent notification with the three answers', async () => {
+  it('keeps its notification quiet while the app shows the prompt', async () => {
     const { ports } = await startCheckIn({ platform });
+
+    expect(ports.notifier.visible.get('check_in').urgency).toBe('status');
+  });
+
+  it('posts an urgent notification with the three answers in the background', async () => {
+    const { ports } = await startCheckIn({ platform });
+
+    ports.deviceStatus.setForeground(false);
 
     expect(ports.notifier.visible.get('check_in')).toMatchObject({
       title: 'Are you okay?',

@@ -125,6 +125,7 @@ describe.each([
 
   it('posts that notification anew, since Android does not alert for an update', async () => {
     const phone = await startCheckIn({ platform, configurePorts });
+    phone.ports.deviceStatus.setForeground(false);
     const { notifier } = phone.ports;
     const showNotification = notifier.show.bind(notifier);
     const newUrgencies = [];

@@ -11,7 +11,8 @@ import { PositionCard } from './PositionCard';
 
 export function EmergencySheet() {
   const { t } = useTranslation();
-  const { emergency } = useServices();
+  const { emergency, phoneSetup } = useServices();
+  const isInForeground = useStore(phoneSetup.store, setup => setup.isInForeground);
   const hasDialerFailed = useStore(emergency.store, sheet => sheet.hasDialerFailed);
   // Large text would push the hold button out of view, so the position follows it there.
   const { hasLargeText } = useWindowTraits();
@@ -27,7 +28,8 @@ export function EmergencySheet() {
     >
       {hasDialerFailed && <InlineBanner tone="danger" message={t('emergency.dialerFailed')} />}
       {!hasLargeText && <PositionCard />}
-      <HoldButton />
+      {/* Leaving the app ends a hold with no release event, so the button starts afresh. */}
+      <HoldButton key={String(isInForeground)} />
       <ActionButton variant="secondary" label={t('common.cancel')} onPress={handleClose} />
       {hasLargeText && <PositionCard />}
     </ModalSheet>
