@@ -33,7 +33,7 @@ export function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.floor((degrees + 180) / 360);
 }
 
-export function getMetersPerLongitudeDegree(lat: number): number {
+function getMetersPerLongitudeDegree(lat: number): number {
   return METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 

@@ -3,7 +3,7 @@ import { G, Path, Rect } from 'react-native-svg';
 import { useAppearance } from '../../context/AppearanceContext';
 import type { PlanarPoint } from '../../domain/geometry';
 
-export const BLOCK_SIZE = 64;
+const BLOCK_SIZE = 64;
 const ROTATION_DEGREES = -14;
 const BLOCK_RADIUS = 40;
 const EXTENT = BLOCK_RADIUS * BLOCK_SIZE;

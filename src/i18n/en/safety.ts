@@ -47,8 +47,6 @@ export const SAFETY_TEXT = {
     emergencyFailedTitle: '112 was not called',
     recording: 'Your walk is still recording.',
     callAgain: 'Call again',
-    resume: "I'm okay, keep going",
-    finish: 'Finish walk',
   },
   call: {
     notPlaced: 'No call was placed. {{reason}}',

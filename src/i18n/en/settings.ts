@@ -25,8 +25,6 @@ export const SETTINGS_TEXT = {
     moreProblems_other: '{{count}} more settings affect check-ins',
     review: 'Review',
     itemReady: 'Ready',
-    fix: 'Fix',
-    fixItem: 'Fix: {{name}}',
     makerAdvice:
       "Some phones (Samsung, Xiaomi, Huawei, OnePlus) also close apps to save battery. In Tuvera's app settings, set battery use to unrestricted and allow auto-start. With two SIM cards, choose a default one for calls.",
     iphoneAdvice:

@@ -92,7 +92,6 @@ export const WALK_TEXT = {
     savedOn: 'Saved {{date}}',
     repeat: 'Repeat',
     rename: 'Rename',
-    renameTitle: 'Rename route',
     name: 'Route name',
     nameError: {
       empty: 'Give the route a name.',

@@ -48,8 +48,6 @@ export const SAFETY_TEXT = {
     emergencyFailedTitle: 'No se ha llamado al 112',
     recording: 'Tu trayecto se sigue registrando.',
     callAgain: 'Volver a llamar',
-    resume: 'Estoy bien, continuar',
-    finish: 'Terminar trayecto',
   },
   call: {
     notPlaced: 'No se ha hecho la llamada. {{reason}}',

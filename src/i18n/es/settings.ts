@@ -25,8 +25,6 @@ export const SETTINGS_TEXT = {
     moreProblems_other: '{{count}} ajustes más afectan a los avisos',
     review: 'Revisar',
     itemReady: 'Listo',
-    fix: 'Arreglar',
-    fixItem: 'Arreglar: {{name}}',
     makerAdvice:
       'Algunos móviles (Samsung, Xiaomi, Huawei, OnePlus) también cierran apps para ahorrar batería. En los ajustes de Tuvera, deja la batería sin restricciones y permite el inicio automático. Si tienes dos SIM, elige una predeterminada para las llamadas.',
     iphoneAdvice:

@@ -92,7 +92,6 @@ export const WALK_TEXT = {
     savedOn: 'Guardada el {{date}}',
     repeat: 'Repetir',
     rename: 'Renombrar',
-    renameTitle: 'Renombrar la ruta',
     name: 'Nombre de la ruta',
     nameError: {
       empty: 'Ponle un nombre a la ruta.',
