@@ -53,8 +53,7 @@ export class SearchService {
 
   open(): void {
     runBestEffort(async () => {
-      const summaries = await this.routes.readSummaries();
-      this.favoritePlaces = summaries.flatMap(({ destination }) => destination ?? []).reverse();
+      this.favoritePlaces = (await this.routes.readDestinations()).reverse();
     });
   }
 

@@ -2,14 +2,18 @@
 import * as v from 'valibot';
 import {
   geoPointSchema,
+  routeSummarySchema,
   type FavoriteRoute,
   type GeoPoint,
+  type Place,
   type RouteSummary,
 } from '../domain/records';
 import { ROUTES } from './collections';
 import type { RecordStore } from './RecordStore';
 
 const pointsSchema = v.pipe(v.array(geoPointSchema), v.nonEmpty());
+/** Skips the thumbnail, whose points take most of the time of validating a summary. */
+const destinationSchema = v.pick(routeSummarySchema, ['destination']);
 
 function getPointsKey(routeId: string): string {
   return `routePoints/${routeId}`;
@@ -39,8 +43,11 @@ export class RouteRepository {
     return this.records.write({ [ROUTES.getKey(summary)]: null, [getPointsKey(summary.id)]: null });
   }
 
-  async readSummaries(): Promise<RouteSummary[]> {
-    return this.records.readMany(await this.records.listKeys(ROUTES.prefix), ROUTES.schema);
+  /** Returns the destination of each route that has one, oldest first. */
+  async readDestinations(): Promise<Place[]> {
+    const keys = await this.records.listKeys(ROUTES.prefix);
+    const routes = await this.records.readMany(keys, destinationSchema);
+    return routes.flatMap(({ destination }) => destination ?? []);
   }
 
   readPoints(routeId: string): Promise<GeoPoint[] | null> {
