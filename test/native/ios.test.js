@@ -1,5 +1,5 @@
 // Checks the iOS project's declarations, which no compiler checks in CI.
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import plist from 'plist';
 import xcode from 'xcode';
 import {
@@ -31,10 +31,12 @@ const podfile = readIosFile('Podfile');
 const project = xcode.project('ios/Tuvera.xcodeproj/project.pbxproj').parseSync();
 const { objects } = project.hash.project;
 const getObjects = type => Object.values(objects[type]).filter(({ isa }) => isa);
-const bundledResources = getObjects('PBXResourcesBuildPhase')[0].files.map(({ value }) => {
-  const { fileRef } = objects.PBXBuildFile[value];
-  return objects.PBXFileReference[fileRef] ?? objects.PBXVariantGroup[fileRef];
-});
+const getBuildPhaseFiles = type =>
+  getObjects(type)[0].files.map(({ value }) => {
+    const { fileRef } = objects.PBXBuildFile[value];
+    return objects.PBXFileReference[fileRef] ?? objects.PBXVariantGroup[fileRef];
+  });
+const bundledResources = getBuildPhaseFiles('PBXResourcesBuildPhase');
 
 describe('Info.plist', () => {
   it('has the location and audio background modes only', () => {
@@ -59,6 +61,13 @@ describe('Info.plist', () => {
     },
   );
 
+  it('names the scene delegate, which the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+  });
+
   it('names launch screen assets that exist', () => {
     const { UIColorName, UIImageName } = infoPlist.UILaunchScreen;
     expect(existsSync(`ios/Tuvera/Images.xcassets/${UIColorName}.colorset`)).toBe(true);
@@ -80,6 +89,12 @@ describe('Xcode project', () => {
       'Tuvera/en.lproj/InfoPlist.strings',
       'Tuvera/es.lproj/InfoPlist.strings',
     ]);
+  });
+
+  it('compiles every Swift file', () => {
+    const swiftFileNames = readdirSync('ios/Tuvera').filter(name => name.endsWith('.swift'));
+    const compiledFileNames = getBuildPhaseFiles('PBXSourcesBuildPhase').map(({ name }) => name);
+    expect(compiledFileNames.sort()).toEqual(swiftFileNames.sort());
   });
 
   it('references only app files that exist', () => {
