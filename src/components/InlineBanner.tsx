@@ -48,7 +48,7 @@ export function InlineBanner({
           variant="detail"
           color={text}
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.message}
         >
           {message}

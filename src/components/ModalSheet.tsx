@@ -45,8 +45,14 @@ export function ModalSheet({
     </AppText>
   );
 
+  // Without collapsable={false} the root has no native view to receive VoiceOver's escape gesture.
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      collapsable={false}
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}

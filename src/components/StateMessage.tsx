@@ -17,7 +17,7 @@ interface StateMessageProps {
 export function StateMessage({ picture, title, message, action }: StateMessageProps) {
   const { palette } = useAppearance();
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View collapsable={false} aria-live="polite" style={styles.container}>
       <View style={styles.picture}>
         {picture ?? <ActivityIndicator size="large" color={palette.accentText} />}
       </View>

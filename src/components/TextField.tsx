@@ -72,7 +72,7 @@ export function TextField({
             variant="detail"
             color="dangerText"
             role="alert"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             style={styles.errorText}
           >
             {error}
