@@ -120,6 +120,17 @@ export function recordResponse(state: WalkState): WalkState {
   return resetTriggers({ ...nextState, escalation: { ...escalation, isAlarmOn: false } });
 }
 
+/**
+ * An iPhone reports no calls, and only she can bring the app forward. Her return after the call
+ * prompt has opened is a response, so the alarm does not resume when she hangs up.
+ */
+export function recordReturnToApp(state: WalkState): WalkState {
+  const report = state.escalation?.report;
+  const hasSeenCallPrompt =
+    report?.result === 'dialer_opened' && report.failureReason === 'tap_required';
+  return hasSeenCallPrompt ? recordResponse(state) : state;
+}
+
 /** Tracks phone calls. One that starts during the alarm is a response, so the alarm stays off. */
 export function recordCallActivity(state: WalkState, context: WalkContext): WalkState {
   if (!context.isCallActive) return { ...state, callWaitLimitMs: null };

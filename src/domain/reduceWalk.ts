@@ -7,6 +7,7 @@ import {
   recordEmergencyHold,
   recordManualCall,
   recordResponse,
+  recordReturnToApp,
 } from './escalation';
 import { isUsableFix } from './fix';
 import { hasArrived, recordProgress } from './progress';
@@ -66,6 +67,8 @@ export function reduceWalk(
       return { state: recordEmergencyHold(state, context) };
     case 'call_reported':
       return { state: recordCallReport(state, event.report, event.startedAtWallMs) };
+    case 'app_foregrounded':
+      return { state: recordReturnToApp(state) };
     case 'pause_requested':
       if (getWalkPhase(state) !== 'active') return { state };
       return { state: { ...state, pauseEndsAtMs: context.nowMs + event.durationMs } };

@@ -88,6 +88,7 @@ export type WalkEvent =
   | { type: 'emergency_sheet_cancelled' }
   | { type: 'emergency_hold_completed' }
   | { type: 'call_reported'; report: CallReport; startedAtWallMs: number }
+  | { type: 'app_foregrounded' }
   | { type: 'pause_requested'; durationMs: number }
   | { type: 'resume_requested' }
   | { type: 'interruption_dismissed' }

@@ -45,6 +45,9 @@ export class WalkMonitor {
     dependencies.location.store.subscribe(({ lastFix }) => {
       if (lastFix) this.dispatch({ type: 'fix', fix: lastFix });
     });
+    dependencies.ports.deviceStatus.subscribeToForeground(isInForeground => {
+      if (isInForeground) this.dispatch({ type: 'app_foregrounded' });
+    });
   }
 
   getWalk(): WalkState | null {

@@ -233,3 +233,38 @@ describe.each(['android', 'ios'])('a timeout with no contact on %s', platform =>
     expect(phone.getPhase()).toBe('checking');
   });
 });
+
+describe('returning to the app after a timeout', () => {
+  async function leaveAndReturn(phone) {
+    phone.ports.deviceStatus.setForeground(false);
+    await phone.standStill(20);
+    phone.ports.deviceStatus.setForeground(true);
+    await phone.wait(0);
+  }
+
+  it('ends the alarm on iPhone once the call prompt has opened', async () => {
+    const phone = await startEscalation({ platform: 'ios' });
+
+    await leaveAndReturn(phone);
+
+    expect(phone.ports.alarmPlayer.mode).toBe('off');
+  });
+
+  it('keeps the alarm on iPhone when that return is what opens the call prompt', async () => {
+    const phone = await startCheckIn({ platform: 'ios' });
+    await phone.standStill(15);
+
+    await leaveAndReturn(phone);
+
+    expect(phone.ports.alarmPlayer.mode).toBe('sound');
+  });
+
+  it('keeps the alarm on Android, where a notification can open the app by itself', async () => {
+    const configurePorts = ports => (ports.dialer.isPlaceCallFailing = true);
+    const phone = await startEscalation({ configurePorts });
+
+    await leaveAndReturn(phone);
+
+    expect(phone.ports.alarmPlayer.mode).toBe('sound');
+  });
+});
