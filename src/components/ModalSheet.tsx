@@ -1,16 +1,12 @@
 // A bottom sheet over a dimmed screen, open for as long as it is mounted.
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAppearance } from '../context/AppearanceContext';
 import { useBackPress } from '../hooks/useBackPress';
-import { useScreenPadding } from '../hooks/useScreenPadding';
 import { useWindowTraits } from '../hooks/useWindowTraits';
-import { RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
-
-const TRANSITION_DURATION_MS = 200;
+import { SHEET_TRANSITION_DURATION_MS, SheetPanel } from './SheetPanel';
 
 interface ModalSheetProps {
   title: string;
@@ -29,7 +25,6 @@ export function ModalSheet({
   closesOnBackdropPress = true,
 }: ModalSheetProps) {
   const { palette } = useAppearance();
-  const { paddingTop, paddingBottom } = useScreenPadding();
   useBackPress(true, onClose);
 
   useEffect(() => {
@@ -54,48 +49,25 @@ export function ModalSheet({
       style={StyleSheet.absoluteFill}
     >
       <Animated.View
-        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        entering={FadeIn.duration(SHEET_TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
       >
         {closesOnBackdropPress && (
           <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         )}
       </Animated.View>
-      {/* Panning is left to the handle, so that a moving finger cannot cancel a hold. */}
-      <BottomSheet
-        accessible={false}
-        animationConfigs={{ duration: TRANSITION_DURATION_MS }}
-        enableContentPanningGesture={false}
-        enablePanDownToClose
-        onClose={onClose}
-        topInset={paddingTop}
-        backgroundStyle={[styles.background, { backgroundColor: palette.background }]}
-        handleIndicatorStyle={[styles.handle, { backgroundColor: palette.border }]}
-      >
-        <BottomSheetScrollView
-          bounces={false}
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          <AppText variant="sheetTitle" role="heading" isCentered>
-            {title}
-          </AppText>
-          {!hasLargeText && messageText}
-          {children}
-          {hasLargeText && messageText}
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <SheetPanel onClose={onClose}>
+        <AppText variant="sheetTitle" role="heading" isCentered>
+          {title}
+        </AppText>
+        {!hasLargeText && messageText}
+        {children}
+        {hasLargeText && messageText}
+      </SheetPanel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-  handle: { width: 48 },
-  content: { gap: 10, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
   message: { marginBottom: 6 },
 });

@@ -13,3 +13,13 @@ export function useOverlay(): Overlay | null {
   if (phase === 'escalated') return 'escalation';
   return isPracticing ? 'practice' : null;
 }
+
+export function useIsEmergencySheetOpen(): boolean {
+  return useStore(useServices().emergency.store, ({ isOpen }) => isOpen);
+}
+
+/** Returns true while an overlay or the 112 sheet is above the navigator. */
+export function useIsCovered(): boolean {
+  const isEmergencySheetOpen = useIsEmergencySheetOpen();
+  return useOverlay() !== null || isEmergencySheetOpen;
+}

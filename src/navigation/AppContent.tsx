@@ -1,11 +1,9 @@
 // The navigator under the check-in overlay, once the stored data has loaded.
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { TapGuard } from '../components/TapGuard';
-import { useServices } from '../context/ServicesContext';
 import { getWalkPhase } from '../domain/walkState';
-import { useOverlay } from '../hooks/useOverlay';
+import { useIsEmergencySheetOpen, useOverlay } from '../hooks/useOverlay';
 import { useWalk } from '../hooks/useWalk';
 import { CheckInOverlay } from '../screens/checkIn/CheckInOverlay';
 import { CrashScreen } from '../screens/home/CrashScreen';
@@ -14,7 +12,7 @@ import { RootNavigator } from './RootNavigator';
 export function AppContent() {
   const overlay = useOverlay();
   const phase = useWalk(getWalkPhase);
-  const isEmergencySheetOpen = useStore(useServices().emergency.store, ({ isOpen }) => isOpen);
+  const isEmergencySheetOpen = useIsEmergencySheetOpen();
   // Start, Finish, Discard, Cancel and the call buttons take each other's position on screen.
   const contentKey = `${overlay} ${phase} ${isEmergencySheetOpen}`;
   const renderFallback = (retry: () => void) => <CrashScreen onRetry={retry} />;

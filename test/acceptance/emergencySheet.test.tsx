@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { TEST_CONTACT } from '../builders';
 import { createFakePorts } from '../fakes/createFakePorts';
 import {
@@ -199,4 +199,13 @@ describe('after a screen fails to render', () => {
 
     expect(getButton('Finish')).toBeOnTheScreen();
   });
+});
+
+it('shows the hold button in a plain view when the sheet never reports that it has opened', async () => {
+  await launchApp();
+
+  await pressButton('Call 112');
+
+  const plainSheet = within(screen.getByTestId('plain-sheet'));
+  expect(plainSheet.getByRole('button', { name: 'Hold to call' })).toBeOnTheScreen();
 });

@@ -209,3 +209,24 @@ describe('the map', () => {
     expect(screen.getByTestId('destination-pin')).toBeOnTheScreen();
   });
 });
+
+describe('an arrival under another screen', () => {
+  async function arriveUnder(buttonName) {
+    const phone = await launchApp();
+    await runAndRender(() => phone.services.starter.startWalkTo(createPlace('Square', 100)));
+    await pressButton(buttonName);
+    await runAndRender(() => phone.walkTo(100));
+  }
+
+  it('closes Settings and shows the summary', async () => {
+    await arriveUnder(/Check-ins on/);
+
+    expect(getHeading("You've arrived")).toBeOnTheScreen();
+  });
+
+  it('leaves the camera open', async () => {
+    await arriveUnder('Camera');
+
+    expect(getButton('Take photo')).toBeOnTheScreen();
+  });
+});

@@ -1,5 +1,5 @@
 // "I'm okay", the contact and 112. They keep their positions from the prompt to the escalation,
-// so that a tap that comes just too late still does what she meant.
+// so that a tap that comes too late never lands on a different action.
 import CheckIcon from 'lucide-react-native/icons/check';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';

@@ -1,12 +1,10 @@
 // Covers every screen during a check-in or an escalation. It is always dark, so as not to dazzle.
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { SchemeStatusBar } from '../../components/SchemeStatusBar';
 import { AppearanceProvider } from '../../context/AppearanceContext';
-import { useServices } from '../../context/ServicesContext';
 import { useBackPress } from '../../hooks/useBackPress';
-import type { Overlay } from '../../hooks/useOverlay';
+import { useIsEmergencySheetOpen, type Overlay } from '../../hooks/useOverlay';
 import { EscalationScreen } from './EscalationScreen';
 import { PracticePrompt } from './PracticePrompt';
 import { WalkPrompt } from './WalkPrompt';
@@ -16,7 +14,7 @@ interface CheckInOverlayProps {
 }
 
 export function CheckInOverlay({ overlay }: CheckInOverlayProps) {
-  const isEmergencySheetOpen = useStore(useServices().emergency.store, ({ isOpen }) => isOpen);
+  const isEmergencySheetOpen = useIsEmergencySheetOpen();
   useBackPress(!isEmergencySheetOpen);
   useEffect(() => Keyboard.dismiss(), []);
 

@@ -6,7 +6,7 @@ import { EmergencyButton } from '../../components/emergency/EmergencyButton';
 import { HeaderBar } from '../../components/HeaderBar';
 import type { MediaRecord } from '../../domain/records';
 import { useBackPress } from '../../hooks/useBackPress';
-import { useOverlay } from '../../hooks/useOverlay';
+import { useIsCovered } from '../../hooks/useOverlay';
 import { MediaPage } from './MediaPage';
 
 interface CapturePreviewProps {
@@ -16,7 +16,7 @@ interface CapturePreviewProps {
 
 export function CapturePreview({ record, onKeep }: CapturePreviewProps) {
   const { t } = useTranslation();
-  useBackPress(useOverlay() === null, onKeep);
+  useBackPress(!useIsCovered(), onKeep);
   const header = (
     <HeaderBar trailing={<EmergencyButton />}>
       <AppText variant="header" role="heading">

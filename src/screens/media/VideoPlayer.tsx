@@ -1,4 +1,4 @@
-// Plays a video, with one button and its time. A check-in pauses it.
+// Plays a video, with one button and its time. A check-in or the 112 sheet pauses it.
 import PauseIcon from 'lucide-react-native/icons/pause';
 import PlayIcon from 'lucide-react-native/icons/play';
 import { useState } from 'react';
@@ -10,7 +10,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { SECOND_MS } from '../../domain/thresholds';
 import { formatElapsedTime } from '../../helpers/format';
-import { useOverlay } from '../../hooks/useOverlay';
+import { useIsCovered } from '../../hooks/useOverlay';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
 interface VideoPlayerProps {
@@ -23,7 +23,7 @@ export function VideoPlayer({ uri, durationS, onError }: VideoPlayerProps) {
   const { t } = useTranslation();
   const { palette } = useAppearance();
   const { VideoSurface } = useServices().surfaces;
-  const isCovered = useOverlay() !== null;
+  const isCovered = useIsCovered();
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionS, setPositionS] = useState(0);
 

@@ -15,7 +15,7 @@ import { PillSelector } from '../../components/PillSelector';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useServices } from '../../context/ServicesContext';
 import type { MediaKind, MediaRecord } from '../../domain/records';
-import { useOverlay } from '../../hooks/useOverlay';
+import { useIsCovered } from '../../hooks/useOverlay';
 import type { CameraStatus } from '../../ports/CameraSurface';
 import { SPACING } from '../../theme/metrics';
 import { CameraStatusMessage, PermissionMessage } from './CameraMessages';
@@ -41,7 +41,7 @@ export function Viewfinder({ mode, facing, onModeChange, onFlip, onCapture }: Vi
   const { surfaces, phoneSetup } = useServices();
   const isFocused = useIsFocused();
   const isInForeground = useStore(phoneSetup.store, setup => setup.isInForeground);
-  const isCovered = useOverlay() !== null;
+  const isCovered = useIsCovered();
   const missingPermission = useMissingPermission(mode);
   const { cameraRef, recordingStartedAtMs, isCapturing, failure, handleShutterPress } = useCapture(
     mode,

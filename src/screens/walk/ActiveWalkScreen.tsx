@@ -9,7 +9,7 @@ import { HeaderBar } from '../../components/HeaderBar';
 import { MapLayout } from '../../components/map/MapLayout';
 import { useServices } from '../../context/ServicesContext';
 import { useBackPress } from '../../hooks/useBackPress';
-import { useOverlay } from '../../hooks/useOverlay';
+import { useIsCovered } from '../../hooks/useOverlay';
 import { PauseSheet } from './PauseSheet';
 import { ProtectionCard } from './ProtectionCard';
 import { WalkActions } from './WalkActions';
@@ -22,7 +22,7 @@ export function ActiveWalkScreen() {
   const { monitor } = useServices();
   const [openSheet, setOpenSheet] = useState<'pause' | 'finish' | null>(null);
   const isFocused = useIsFocused();
-  const isCovered = useOverlay() !== null;
+  const isCovered = useIsCovered();
   // Back would leave the app and hide the walk, so it asks instead.
   useBackPress(isFocused && !isCovered && !openSheet, () => setOpenSheet('finish'));
 
