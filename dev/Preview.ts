@@ -86,7 +86,9 @@ export class Preview {
 
   /** Reports a system text size to the app's layout. It takes effect at the next render. */
   setFontScale(fontScale: number): void {
-    Object.assign(Dimensions.get('window'), { fontScale });
+    const applyFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+    applyFontScale();
+    Dimensions.addEventListener('change', applyFontScale);
   }
 
   private launch(): Services {

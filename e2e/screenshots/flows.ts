@@ -1,5 +1,6 @@
 // Every flow that the screenshots cover.
 import type { AppPage } from '../AppPage';
+import { KEYBOARD_FLOWS } from './keyboardFlows';
 import { MEDIA_FLOWS } from './mediaFlows';
 import { ROUTE_FLOWS } from './routeFlows';
 import { SETUP_FLOWS } from './setupFlows';
@@ -11,4 +12,10 @@ export interface Flow {
   run(app: AppPage, capture: (name: string) => Promise<void>): Promise<void>;
 }
 
-export const FLOWS = [...SETUP_FLOWS, ...WALK_FLOWS, ...ROUTE_FLOWS, ...MEDIA_FLOWS];
+export const FLOWS = [
+  ...SETUP_FLOWS,
+  ...WALK_FLOWS,
+  ...ROUTE_FLOWS,
+  ...MEDIA_FLOWS,
+  ...KEYBOARD_FLOWS,
+];

@@ -46,7 +46,7 @@ export function ContactFormLayout({
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
   // On a short screen the introduction gives its room to the error messages.
-  const { isShort } = useWindowTraits();
+  const { hasLargeText, isShort } = useWindowTraits();
   const hasErrors = Object.values(errors).some(Boolean);
 
   usePreventRemove(isEdited, ({ data }) => {
@@ -75,7 +75,7 @@ export function ContactFormLayout({
     </>
   );
   return (
-    <ScreenLayout header={header} footer={footer} sheet={discardSheet ?? sheet}>
+    <ScreenLayout header={header} footer={!hasLargeText && footer} sheet={discardSheet ?? sheet}>
       {heading}
       {!(isShort && hasErrors) && <AppText color="textSecondary">{t('contact.message')}</AppText>}
       <View style={styles.fields}>
@@ -109,6 +109,8 @@ export function ContactFormLayout({
           onSubmitEditing={submit}
         />
       </View>
+      {/* With large text, a fixed footer would leave no room for a field above the keyboard. */}
+      {hasLargeText && footer}
       {children}
     </ScreenLayout>
   );

@@ -1,4 +1,5 @@
 // What leaves the phone, the search server, and "Delete all my data".
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import LockIcon from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
 import SearchIcon from 'lucide-react-native/icons/search';
@@ -13,15 +14,17 @@ import { IconBadge } from '../../components/IconBadge';
 import { InlineBanner } from '../../components/InlineBanner';
 import { ListRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TextField } from '../../components/TextField';
 import { TitleHeader } from '../../components/TitleHeader';
 import { useServices } from '../../context/ServicesContext';
 import { useWalk } from '../../hooks/useWalk';
 import { SPACING } from '../../theme/metrics';
-import { SearchServerForm } from './SearchServerForm';
+import { useSearchServerForm } from './useSearchServerForm';
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
-  const { privacy } = useServices();
+  const { privacy, defaultGeocoderUrl } = useServices();
+  const serverForm = useSearchServerForm();
   const hasWalk = useWalk(walk => walk.id) !== null;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -34,8 +37,11 @@ export function PrivacyScreen() {
       onCancel={() => setIsConfirmingDelete(false)}
     />
   );
+  const footer = serverForm.status === 'edited' && (
+    <ActionButton label={t('privacy.saveServer')} onPress={serverForm.submit} />
+  );
   return (
-    <ScreenLayout header={<TitleHeader title={t('privacy.title')} />} sheet={sheet}>
+    <ScreenLayout header={<TitleHeader title={t('privacy.title')} />} footer={footer} sheet={sheet}>
       <View>
         <ListRow
           leading={<IconBadge icon={LockIcon} tone="success" />}
@@ -53,7 +59,22 @@ export function PrivacyScreen() {
           details={[t('privacy.searchDetail')]}
         />
       </View>
-      <SearchServerForm />
+      <TextField
+        label={t('privacy.server')}
+        value={serverForm.text}
+        onChangeText={serverForm.changeText}
+        onSubmitEditing={serverForm.submit}
+        placeholder={defaultGeocoderUrl}
+        hint={t('privacy.serverHint')}
+        error={serverForm.error ? t(`privacy.serverError.${serverForm.error}`) : undefined}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        inputMode="url"
+      />
+      {serverForm.status === 'saved' && (
+        <InlineBanner tone="success" icon={CircleCheckIcon} message={t('privacy.serverSaved')} />
+      )}
       <StorageBanners />
       <View style={styles.deletion}>
         {hasWalk && <InlineBanner tone="neutral" message={t('settings.duringWalk')} />}
