@@ -51,7 +51,10 @@ export class Walker {
     if (!waypoint || this.motion === 'stop') return;
 
     const distanceM = getDistanceM(this.position, waypoint);
-    if (distanceM < SPEED_MPS) return void this.waypoints.shift();
+    if (distanceM < SPEED_MPS) {
+      this.waypoints.shift();
+      return;
+    }
     const fraction = (this.motion === 'walk' ? SPEED_MPS : -SPEED_MPS) / distanceM;
     const { x, y } = projectPoint(this.position, waypoint);
     this.position = unprojectPoint(this.position, { x: x * fraction, y: y * fraction });

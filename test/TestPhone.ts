@@ -1,6 +1,7 @@
 // The real services on fake ports, with a walker who produces one fix a second.
 import type { GenericSchema } from 'valibot';
 import type { PlanarPoint } from '../src/domain/geometry';
+import type { Place } from '../src/domain/records';
 import { getWalkPhase, type WalkPhase, type WalkState } from '../src/domain/walkState';
 import { createServices, type Services } from '../src/services/createServices';
 import { CHECK_INS, INCIDENTS } from '../src/storage/collections';
@@ -43,6 +44,16 @@ export async function startWalk(options: TestPhoneOptions = {}): Promise<TestPho
   return phone;
 }
 
+/** Launches the app and starts a walk to `destination`, at monotonic time 0. */
+export async function startWalkTo(
+  destination: Place,
+  options: TestPhoneOptions = {},
+): Promise<TestPhone> {
+  const phone = await launchPhone(options);
+  await phone.services.starter.startWalkTo(destination);
+  return phone;
+}
+
 /** Starts a free walk and stands still until the prompt opens, at 120 s. */
 export async function startCheckIn(options: TestPhoneOptions = {}): Promise<TestPhone> {
   const phone = await startWalk(options);
@@ -80,9 +91,9 @@ export class TestPhone {
 
   /** Returns the monotonic time of each call that was placed. */
   getCallTimesS(): number[] {
-    return this.ports.dialer.events.flatMap(({ kind, atMs }) =>
-      kind === 'call' ? atMs / 1000 : [],
-    );
+    return this.ports.dialer.events
+      .filter(({ kind }) => kind === 'call')
+      .map(({ atMs }) => atMs / 1000);
   }
 
   /** Opens the 112 sheet and holds its button for `seconds`. */

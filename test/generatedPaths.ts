@@ -2,6 +2,7 @@
 import type { RecordedFix } from '../dev/replay/recording';
 import type { Fix } from '../src/domain/fix';
 import { getPlanarDistanceM, type PlanarPoint } from '../src/domain/geometry';
+import type { GeoPoint } from '../src/domain/records';
 import { createPoint } from './builders';
 
 export type Waypoint = [eastM: number, northM: number];
@@ -17,10 +18,13 @@ export const WHITE_NOISE: Noise = { deviationM: 3, correlationTimeS: 0 };
 export const CORRELATED_NOISE: Noise = { deviationM: 6, correlationTimeS: 60 };
 
 /** Returns a generator of uniform values in (0, 1). */
-export function createRandom(seed: number): () => number {
+function createRandom(seed: number): () => number {
   const modulus = 2 ** 31 - 1;
   let state = (seed * 1_000_003) % modulus || 1;
-  return () => (state = (state * 48_271) % modulus) / modulus;
+  return () => {
+    state = (state * 48_271) % modulus;
+    return state / modulus;
+  };
 }
 
 /** Returns the position at each second of a walk through `waypoints`, both ends included. */
@@ -60,7 +64,10 @@ export function createRectangle(widthM: number, heightM: number): Waypoint[] {
 
 /** Returns the ends of a line from ORIGIN to `eastM`. */
 export function createLine(eastM: number): Waypoint[] {
-  return createRectangle(eastM, 0).slice(0, 2);
+  return [
+    [0, 0],
+    [eastM, 0],
+  ];
 }
 
 /** Returns the corners of a circle that starts at ORIGIN. */
@@ -106,6 +113,15 @@ export function recordFixes(positions: PlanarPoint[], noise = NO_NOISE, seed = 1
       speedMps: null,
     };
   });
+}
+
+/** Returns one fix a second, with correlated noise, along `createStreets(cornerCount)`. */
+export function recordStreetWalk(cornerCount: number): RecordedFix[] {
+  return recordFixes(followWaypoints(createStreets(cornerCount)), CORRELATED_NOISE);
+}
+
+export function toGeoPoints(waypoints: Waypoint[]): GeoPoint[] {
+  return waypoints.map(([eastM, northM]) => createPoint(eastM, northM));
 }
 
 /** Returns a validated fix, for tests of the rules themselves. */

@@ -2,7 +2,7 @@
 // Importing it installs Jest's fake timers, and fails any test that writes to the console.
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions } from 'react-native';
 import App from '../App';
 import type { MapSurfaceProps } from '../src/ports/MapSurface';
 import type { VideoSurfaceProps } from '../src/ports/VideoSurface';
@@ -44,7 +44,7 @@ export function launchPhoneWithSurfaces(options: TestPhoneOptions = {}): Promise
   return launchPhone({
     ...options,
     configurePorts(ports) {
-      const CameraSurface = createFakeCameraSurface(ports.camera, <View testID="camera" />);
+      const CameraSurface = createFakeCameraSurface(ports.camera);
       ports.surfaces = { MapSurface, CameraSurface, VideoSurface };
       options.configurePorts?.(ports);
     },

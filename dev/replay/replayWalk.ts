@@ -2,7 +2,6 @@
 import { canSavePath } from '../../src/domain/favoriteRoute';
 import type { CheckIn, FavoriteRoute, GeoPoint, Sensitivity } from '../../src/domain/records';
 import { MIN_ROUTE_DISTANCE_M, SECOND_MS } from '../../src/domain/thresholds';
-import type { WalkState } from '../../src/domain/walkState';
 import { launchPhone, type TestPhone } from '../../test/TestPhone';
 import type { RecordedFix } from './recording';
 
@@ -28,7 +27,7 @@ export async function replayWalk(
   options: ReplayOptions = {},
 ): Promise<ReplayResult> {
   const phone = await runWalk(fixes, options);
-  const { startedAtWallMs, track, ending } = getWalk(phone);
+  const { startedAtWallMs, track, ending } = phone.getWalk();
   const toElapsedS = (wallTimeMs: number) => (wallTimeMs - startedAtWallMs) / SECOND_MS;
   return {
     distanceM: Math.round(track.path.distanceM * 10) / 10,
@@ -47,7 +46,7 @@ export async function saveRoute(fixes: RecordedFix[]): Promise<FavoriteRoute> {
   const phone = await runWalk(fixes, {});
   const { monitor, routes } = phone.services;
   monitor.dispatch({ type: 'finish_requested' });
-  const { path } = getWalk(phone).track;
+  const { path } = phone.getWalk().track;
   if (canSavePath(path)) await routes.saveCurrentWalk('Replay');
 
   await routes.list.reload();
@@ -89,12 +88,6 @@ async function startWalk(options: ReplayOptions): Promise<TestPhone> {
   else if (destination) await starter.startWalkTo({ label: 'Replay', ...destination });
   else await starter.startFreeWalk();
   return phone;
-}
-
-function getWalk(phone: TestPhone): WalkState {
-  const walk = phone.services.monitor.getWalk();
-  if (!walk) throw new Error('The walk did not start.');
-  return walk;
 }
 
 export function getDurationS(fixes: RecordedFix[]): number {

@@ -12,7 +12,7 @@ export class RecordOracle {
 
   constructor(
     private readonly phone: TestPhone,
-    private readonly check: (condition: boolean, violation: string) => void,
+    private readonly checkRule: (condition: boolean, violation: string) => void,
   ) {}
 
   get hasUnsavedChanges(): boolean {
@@ -35,7 +35,7 @@ export class RecordOracle {
         const actualPath = JSON.stringify(
           track.path.points.slice(0, this.storedWalk.points.length),
         );
-        this.check(actualPath === expectedPath, 'recovered a walk without its stored path');
+        this.checkRule(actualPath === expectedPath, 'recovered a walk without its stored path');
       }
       if (!lastCheckIn || lastCheckIn === previous.walk?.lastCheckIn) return;
       const promptedAt = new Date(lastCheckIn.promptedAtWallMs).toISOString();
@@ -59,7 +59,7 @@ export class RecordOracle {
       this.checkCurrentWalk();
     }
     for (const key of this.acknowledgedKeys) {
-      this.check(this.phone.ports.keyValueStore.entries.has(key), `lost the record ${key}`);
+      this.checkRule(this.phone.ports.keyValueStore.entries.has(key), `lost the record ${key}`);
     }
   }
 
@@ -72,7 +72,7 @@ export class RecordOracle {
     const { monitor, launch } = this.phone.services;
     if (launch.store.getState().status !== 'ready') return;
     const walk = monitor.getWalk();
-    this.check(walk !== null || this.storedWalk === null, 'lost the current walk');
+    this.checkRule(walk !== null || this.storedWalk === null, 'lost the current walk');
     this.storedWalk = walk && { id: walk.id, points: walk.track.path.points };
   }
 }

@@ -33,7 +33,7 @@ export class SafetyOracle {
     const placeCall = dialer.placeCall.bind(dialer);
     const openDialer = dialer.openDialer.bind(dialer);
     dialer.placeCall = (phoneE164, options) => {
-      this.check(phoneE164 === this.contactNumber, `placed a call to ${phoneE164}`);
+      this.checkRule(phoneE164 === this.contactNumber, `placed a call to ${phoneE164}`);
       return placeCall(phoneE164, options);
     };
     dialer.openDialer = phoneNumber => {
@@ -76,21 +76,21 @@ export class SafetyOracle {
     for (const prompt of this.timedOutPrompts.splice(0)) this.checkTimeout(prompt);
 
     const phase = this.phone.getPhase();
-    this.check(locationSource.watches.size <= 1, 'ran two location watches');
+    this.checkRule(locationSource.watches.size <= 1, 'ran two location watches');
     if (phase === 'checking' || phase === 'escalated') return;
-    this.check(alarmPlayer.mode === 'off', `sounded the alarm while ${phase}`);
+    this.checkRule(alarmPlayer.mode === 'off', `sounded the alarm while ${phase}`);
 
     if (phase === 'active' || this.phone.services.launch.store.getState().status !== 'ready')
       return;
-    this.check(!notifier.visible.has('check_in'), 'showed a check-in with no walk');
-    this.check(!notifier.visible.has('escalation'), 'showed an escalation with no walk');
-    this.check(notifier.scheduled.size === 0, 'kept the watchdog with no walk');
-    this.check(backgroundTask.text === null, 'kept the background task with no walk');
+    this.checkRule(!notifier.visible.has('check_in'), 'showed a check-in with no walk');
+    this.checkRule(!notifier.visible.has('escalation'), 'showed an escalation with no walk');
+    this.checkRule(notifier.scheduled.size === 0, 'kept the watchdog with no walk');
+    this.checkRule(backgroundTask.text === null, 'kept the background task with no walk');
     if (deviceStatus.isAppInForeground()) return;
-    this.check(locationSource.watches.size + clock.timerCount === 0, 'ran in the background');
+    this.checkRule(locationSource.watches.size + clock.timerCount === 0, 'ran in the background');
   }
 
-  check(condition: boolean, violation: string): void {
+  checkRule(condition: boolean, violation: string): void {
     if (!condition) this.violations.push(`At ${this.getNowMs()} ms the app ${violation}.`);
   }
 
@@ -100,7 +100,10 @@ export class SafetyOracle {
       this.closePrompt(walk.id, this.openPrompt);
     }
     if (!walk) return;
-    this.check(walk.ending !== null || !this.endedWalkIds.has(walk.id), 'resumed an ended walk');
+    this.checkRule(
+      walk.ending !== null || !this.endedWalkIds.has(walk.id),
+      'resumed an ended walk',
+    );
     if (walk.ending) this.endedWalkIds.add(walk.id);
     if (!promptId || this.openPrompt) return;
     if (promptId === killedPrompt?.id) {
@@ -112,8 +115,8 @@ export class SafetyOracle {
 
     const nowMs = this.getNowMs();
     const sinceResolutionMs = nowMs - (this.resolutionTimesMs.get(walk.id) ?? -Infinity);
-    this.check(sinceResolutionMs >= 60_000, `prompted ${sinceResolutionMs} ms after the last`);
-    this.check(!this.resolvedPromptIds.has(promptId), 'reopened a resolved prompt');
+    this.checkRule(sinceResolutionMs >= 60_000, `prompted ${sinceResolutionMs} ms after the last`);
+    this.checkRule(!this.resolvedPromptIds.has(promptId), 'reopened a resolved prompt');
     // A prompt that is restored from an earlier state has had its countdown in another process.
     const isRestored = walk.countdown?.hasRestartedForInterruption;
     this.openPrompt = {
@@ -136,15 +139,18 @@ export class SafetyOracle {
     )
       return;
 
-    this.check(nowMs - prompt.openedAtMs >= 30_000, 'timed out before 30 s');
+    this.checkRule(nowMs - prompt.openedAtMs >= 30_000, 'timed out before 30 s');
     this.timedOutPrompts.push(prompt);
     this.counts.timeouts++;
   }
 
   private checkTimeout({ callAttemptCount, wasSheetOffered }: Prompt): void {
     const expectedCount = this.contactNumber ? 1 : 0;
-    this.check(callAttemptCount === expectedCount, `made ${callAttemptCount} calls for a timeout`);
-    this.check(this.contactNumber !== null || wasSheetOffered, 'offered no 112 sheet');
+    this.checkRule(
+      callAttemptCount === expectedCount,
+      `made ${callAttemptCount} calls for a timeout`,
+    );
+    this.checkRule(this.contactNumber !== null || wasSheetOffered, 'offered no 112 sheet');
   }
 
   private observeCall(incident: Incident): void {
@@ -153,23 +159,26 @@ export class SafetyOracle {
     if (incident.result === 'call_placed' && !this.isStatusUnreadable()) {
       const lastEvent = this.phone.ports.dialer.events.at(-1);
       const isConnected = lastEvent?.kind === 'call' && lastEvent.atMs === this.getNowMs();
-      this.check(isConnected, 'claimed a call that did not start');
+      this.checkRule(isConnected, 'claimed a call that did not start');
     }
     if (!isNew || incident.type !== 'contact_call' || this.isUserActing) return;
 
     const prompt = this.timedOutPrompts.at(-1);
     if (prompt) prompt.callAttemptCount++;
-    this.check(prompt !== undefined, 'called with no unanswered prompt');
+    this.checkRule(prompt !== undefined, 'called with no unanswered prompt');
   }
 
   private checkEmergencyDial(): void {
     const heldMs = this.getNowMs() - (this.holdStartedAtMs ?? Infinity);
-    this.check(heldMs >= 1500 || this.confirmStepCount >= 2, 'dialled 112 with no confirmation');
+    this.checkRule(
+      heldMs >= 1500 || this.confirmStepCount >= 2,
+      'dialled 112 with no confirmation',
+    );
     this.cancelConfirmation();
     this.counts.emergencyDials++;
   }
 
-  /** Without the system switches the app cannot know about airplane mode. */
+  /** True while `setCondition` shadows `getSystemSwitches`, which hides airplane mode. */
   private isStatusUnreadable(): boolean {
     return Object.hasOwn(this.phone.ports.deviceStatus, 'getSystemSwitches');
   }

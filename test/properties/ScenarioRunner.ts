@@ -3,6 +3,7 @@ import { createServices } from '../../src/services/createServices';
 import { MEDIA } from '../../src/storage/collections';
 import { createPlace, createPoint, TEST_CONTACT } from '../builders';
 import { killProcess } from '../fakes/createFakePorts';
+import { flushMicrotasks } from '../fakes/FakeClock';
 import { launchPhone, type TestPhone } from '../TestPhone';
 import { setCondition } from './conditions';
 import { RecordOracle } from './RecordOracle';
@@ -34,14 +35,14 @@ class ScenarioRunner {
   constructor(private readonly phone: TestPhone) {
     this.safety = new SafetyOracle(phone);
     this.safety.contactNumber = phone.services.profile.getContact()?.phoneE164 ?? null;
-    this.records = new RecordOracle(phone, (...args) => this.safety.check(...args));
+    this.records = new RecordOracle(phone, (...args) => this.safety.checkRule(...args));
     this.safety.observeProcess(false);
     this.records.observeProcess();
   }
 
   async runStep(step: Step): Promise<void> {
     await this.applyStep(step);
-    await this.settle();
+    await this.flushPromises();
     this.safety.isUserActing = false;
     this.safety.checkSettledState();
     this.records.checkSettledState();
@@ -52,7 +53,7 @@ class ScenarioRunner {
     if (!this.safety.openPrompt) return;
     await this.runStep({ type: 'setCondition', name: 'phoneCall', isOn: false });
     await this.runStep({ type: 'wait', durationS: 31 });
-    this.safety.check(this.safety.openPrompt === null, 'left a prompt open');
+    this.safety.checkRule(this.safety.openPrompt === null, 'left a prompt open');
   }
 
   private async applyStep(step: Step): Promise<void> {
@@ -61,13 +62,13 @@ class ScenarioRunner {
       case 'wait':
         return this.phone.wait(step.durationS);
       case 'move':
-        return this.move(step.durationS, step.speedMps, step.accuracyM);
+        return this.moveWalker(step.durationS, step.speedMps, step.accuracyM);
       case 'glitch': {
         const timestampMs = clock.getWallTimeMs() - step.ageMs;
         return locationSource.emitFix({ lat: step.lat, lng: step.lng, timestampMs });
       }
       case 'tap':
-        return this.tap(step.name);
+        return this.tapButton(step.name);
       case 'hold':
         return this.holdEmergencyButton(step.durationMs);
       case 'notificationAction':
@@ -75,7 +76,7 @@ class ScenarioRunner {
       case 'freeze':
         return clock.freezeSeconds(step.durationS);
       case 'restart':
-        return this.restart(step.downtimeS);
+        return this.restartProcess(step.downtimeS);
       case 'shiftClock':
         this.safety.hasClockChanged = true;
         return clock.shiftWallTime(step.offsetMs);
@@ -91,12 +92,12 @@ class ScenarioRunner {
     }
   }
 
-  /** Runs the promises in flight and no timer, so that a tap can be the first event of a thaw. */
-  private async settle(): Promise<void> {
-    for (let count = 0; count < 4; count++) await this.phone.ports.clock.advanceTo(-Infinity);
+  /** Runs the promises in flight and no timer, so that a tap can be the first event after a freeze. */
+  private async flushPromises(): Promise<void> {
+    for (let count = 0; count < 4; count++) await flushMicrotasks();
   }
 
-  private async move(durationS: number, speedMps: number, accuracyM: number): Promise<void> {
+  private async moveWalker(durationS: number, speedMps: number, accuracyM: number): Promise<void> {
     for (let remainingS = durationS; remainingS > 0; remainingS -= FIX_INTERVAL_S) {
       const intervalS = Math.min(FIX_INTERVAL_S, remainingS);
       await this.phone.wait(intervalS);
@@ -107,15 +108,15 @@ class ScenarioRunner {
   }
 
   private async holdEmergencyButton(durationMs: number): Promise<void> {
-    await this.tap('endHold');
-    await this.tap('openSheet');
+    await this.tapButton('endHold');
+    await this.tapButton('openSheet');
     const expectedCount = this.safety.counts.emergencyDials + (durationMs >= 1500 ? 1 : 0);
-    await this.tap('beginHold');
+    await this.tapButton('beginHold');
     const { clock } = this.phone.ports;
     await clock.advanceTo(clock.getMonotonicTimeMs() + durationMs);
-    await this.tap('endHold');
+    await this.tapButton('endHold');
     const { emergencyDials } = this.safety.counts;
-    this.safety.check(emergencyDials === expectedCount, `misread a hold of ${durationMs} ms`);
+    this.safety.checkRule(emergencyDials === expectedCount, `misread a hold of ${durationMs} ms`);
   }
 
   private pressNotificationAction(id: 'confirm_ok' | 'call_contact' | 'open_emergency_sheet') {
@@ -124,7 +125,7 @@ class ScenarioRunner {
     void this.phone.ports.notifier.pressAction(id);
   }
 
-  private restart(downtimeS: number): void {
+  private restartProcess(downtimeS: number): void {
     const { ports } = this.phone;
     const hasLostChanges = this.records.hasUnsavedChanges;
     killProcess(ports);
@@ -135,9 +136,9 @@ class ScenarioRunner {
     this.records.observeProcess();
   }
 
-  private async tap(name: TapName): Promise<void> {
+  private async tapButton(name: TapName): Promise<void> {
     this.phone.ports.deviceStatus.setForeground(true);
-    await this.settle();
+    await this.flushPromises();
     const { monitor, starter, emergency, launch } = this.phone.services;
     const isSheetOpen = emergency.store.getState().isOpen;
     switch (name) {
