@@ -28,7 +28,7 @@ function writeFile(text) {
   return filePath;
 }
 
-async function replay(...args) {
+async function replayFiles(...args) {
   const results = [];
   await runReplay(args, line => results.push(JSON.parse(line)));
   return results;
@@ -40,13 +40,13 @@ const stopFile = writeFile(formatCsv(formatRows(appendStop([{ x: 0, y: 0 }], 250
 const loopFile = writeFile(formatCsv(formatRows(followWaypoints(createLaps(createLine(280), 1)))));
 
 async function expectSameResultAsWalk(text) {
-  const [expected, result] = await replay(walkFile, writeFile(text));
+  const [expected, result] = await replayFiles(walkFile, writeFile(text));
 
   expect({ ...result, file: walkFile }).toEqual(expected);
 }
 
 it('prints one result for each file, in order', async () => {
-  expect(await replay(walkFile, stopFile)).toEqual([
+  expect(await replayFiles(walkFile, stopFile)).toEqual([
     { file: walkFile, distanceM: 280, arrivedAtS: null, checkIns: [], calls: [] },
     {
       file: stopFile,
@@ -64,37 +64,37 @@ it('prints one result for each file, in order', async () => {
 
 describe('options', () => {
   it('calls the contact with --answer=none', async () => {
-    expect(await replay('--answer=none', stopFile)).toMatchObject([
+    expect(await replayFiles('--answer=none', stopFile)).toMatchObject([
       { checkIns: [{ outcome: 'timeout_called_contact' }], calls: [{ atS: 150 }] },
     ]);
   });
 
   it('prompts later with --sensitivity=relaxed', async () => {
-    const [{ checkIns }] = await replay('--sensitivity=relaxed', stopFile);
+    const [{ checkIns }] = await replayFiles('--sensitivity=relaxed', stopFile);
 
     expect(checkIns).toMatchObject([{ promptedAtS: 240 }]);
   });
 
   it('runs past the last row with --end-time-s', async () => {
-    const [{ checkIns }] = await replay('--end-time-s=300', walkFile);
+    const [{ checkIns }] = await replayFiles('--end-time-s=300', walkFile);
 
     expect(checkIns).toMatchObject([{ promptedAtS: 290, reason: 'no_gps' }]);
   });
 
   it('stops before the last row with --end-time-s', async () => {
-    expect(await replay('--end-time-s=100', walkFile)).toMatchObject([{ distanceM: 140 }]);
+    expect(await replayFiles('--end-time-s=100', walkFile)).toMatchObject([{ distanceM: 140 }]);
   });
 
-  it('heads for the last usable fix in destination mode', async () => {
+  it('walks to the last usable fix in destination mode', async () => {
     const file = writeFile(formatCsv([...WALK_ROWS, '201,41,-3,80,', '202,0,0,5,']));
 
-    expect(await replay('--mode=destination', file)).toMatchObject([{ arrivedAtS: 185 }]);
+    expect(await replayFiles('--mode=destination', file)).toMatchObject([{ arrivedAtS: 185 }]);
   });
 
-  it('heads for --destination', async () => {
+  it('walks to --destination', async () => {
     const { lat, lng } = createPoint(-1000);
 
-    const [{ checkIns }] = await replay(
+    const [{ checkIns }] = await replayFiles(
       '--mode=destination',
       `--destination=${lat},${lng}`,
       walkFile,
@@ -104,11 +104,11 @@ describe('options', () => {
   });
 
   it('repeats the file itself in repeat mode', async () => {
-    expect(await replay('--mode=repeat', loopFile)).toMatchObject([{ arrivedAtS: 385 }]);
+    expect(await replayFiles('--mode=repeat', loopFile)).toMatchObject([{ arrivedAtS: 385 }]);
   });
 
   it('repeats --guide', async () => {
-    const results = await replay('--mode=repeat', `--guide=${walkFile}`, loopFile);
+    const results = await replayFiles('--mode=repeat', `--guide=${walkFile}`, loopFile);
 
     expect(results).toMatchObject([{ arrivedAtS: 185 }]);
   });
@@ -120,11 +120,11 @@ describe('options', () => {
     [['--destination=40,-3'], '--destination needs --mode=destination'],
     [['--guide=run.csv'], '--guide needs --mode=repeat'],
   ])('rejects %j', async (args, message) => {
-    await expect(replay(...args, walkFile)).rejects.toThrow(message);
+    await expect(replayFiles(...args, walkFile)).rejects.toThrow(message);
   });
 
   it('rejects a guide that is too short to save', async () => {
-    await expect(replay('--mode=repeat', `--guide=${stopFile}`, walkFile)).rejects.toThrow(
+    await expect(replayFiles('--mode=repeat', `--guide=${stopFile}`, walkFile)).rejects.toThrow(
       `${stopFile}: A route needs 50 m, but the walk has 0 m.`,
     );
   });
@@ -157,13 +157,13 @@ describe('input', () => {
   ])('names the file and line of the row %s', async (row, message) => {
     const file = writeFile(formatCsv([WALK_ROWS[0], row]));
 
-    await expect(replay(file)).rejects.toThrow(`${file}: ${message}`);
+    await expect(replayFiles(file)).rejects.toThrow(`${file}: ${message}`);
   });
 
   it.each([
     ['time,lat,lng\n0,40,-3\n', 'The header must have one elapsed_s column, got "time,lat,lng".'],
     [HEADER, 'The recording has no data rows.'],
   ])('rejects the file %j', async (text, message) => {
-    await expect(replay(writeFile(text))).rejects.toThrow(message);
+    await expect(replayFiles(writeFile(text))).rejects.toThrow(message);
   });
 });

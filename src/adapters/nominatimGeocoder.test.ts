@@ -22,14 +22,14 @@ const HTML_BODY = '<html><body>Access denied</body></html>';
 let server;
 let serverUrl;
 let requests;
-let respond;
+let sendResponse;
 let clock;
 let geocoder;
 
 const sendJson = (response, body) => response.end(JSON.stringify(body));
 const getSentQueries = () => requests.map(request => request.parameters.q);
 
-function search(query, options = {}) {
+function searchPlaces(query, options = {}) {
   const { signal } = new PhoneAbortController();
   return geocoder.search(query, { language: 'es', origin: null, signal, ...options });
 }
@@ -37,14 +37,14 @@ function search(query, options = {}) {
 /** Searches once the rate limit allows it. */
 async function searchAfterInterval(query, options) {
   await clock.advanceSeconds(1);
-  return search(query, options);
+  return searchPlaces(query, options);
 }
 
 /** Starts a search and waits until the server has its request, which stays unanswered. */
 async function startPendingSearch(query, options) {
-  respond = () => {};
+  sendResponse = () => {};
   const requestEvent = once(server, 'request');
-  const result = search(query, options);
+  const result = searchPlaces(query, options);
   result.catch(() => {});
   const [, response] = await requestEvent;
   return { result, response };
@@ -52,7 +52,7 @@ async function startPendingSearch(query, options) {
 
 beforeEach(async () => {
   requests = [];
-  respond = response => sendJson(response, [ENTRY]);
+  sendResponse = response => sendJson(response, [ENTRY]);
   server = createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url, serverUrl);
     requests.push({
@@ -61,7 +61,7 @@ beforeEach(async () => {
       headers: request.headers,
       receivedAtMs: clock.getMonotonicTimeMs(),
     });
-    respond(response);
+    sendResponse(response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   serverUrl = `http://127.0.0.1:${server.address().port}`;
@@ -98,7 +98,7 @@ describe('supportsTypeahead', () => {
 
 describe('request', () => {
   it('has the normalized address, the language and no filter', async () => {
-    await search('C/ Embajadores 35, 3º B', { language: 'en' });
+    await searchPlaces('C/ Embajadores 35, 3º B', { language: 'en' });
 
     expect(requests[0].parameters).toEqual({
       q: 'Calle Embajadores 35',
@@ -112,13 +112,13 @@ describe('request', () => {
   it('goes to /search under the base path', async () => {
     geocoder = createNominatimGeocoder(`${serverUrl}/geo/`, clock);
 
-    await search('Olavide');
+    await searchPlaces('Olavide');
 
     expect(requests[0].pathname).toBe('/geo/search');
   });
 
   it('names the app in the User-Agent', async () => {
-    await search('Olavide');
+    await searchPlaces('Olavide');
 
     expect(requests[0].headers['user-agent']).toMatch(/^Tuvera\//);
   });
@@ -134,7 +134,7 @@ describe('request', () => {
           .spyOn(globalThis, 'URLSearchParams')
           .mockImplementation(parameters => new implementation(parameters));
 
-        await search(query);
+        await searchPlaces(query);
 
         expect(getSentQueries()).toEqual([query]);
       },
@@ -146,45 +146,46 @@ describe('request', () => {
     [{ lat: 39.98, lng: 0.18 }, '0,39.8,0.4,40.2'],
     [{ lat: -89.97, lng: 179.96 }, '179.8,-90,180,-89.8'],
   ])('has an unbounded viewbox on a 0.1° grid around %j', async (origin, expected) => {
-    await search('Olavide', { origin });
+    await searchPlaces('Olavide', { origin });
 
     expect(requests[0].parameters.viewbox).toBe(expected);
     expect(requests[0].parameters.bounded).toBeUndefined();
   });
 
   it('is not sent for a blank query', async () => {
-    expect(await search(' \u200e')).toEqual([]);
+    expect(await searchPlaces(' \u200e')).toEqual([]);
     expect(requests).toEqual([]);
   });
 });
 
 describe('response', () => {
   it('has its string coordinates converted to numbers', async () => {
-    expect(await search('Olavide')).toEqual([PLACE]);
+    expect(await searchPlaces('Olavide')).toEqual([PLACE]);
   });
 
   it('has its malformed and duplicate entries skipped', async () => {
-    respond = response => sendJson(response, [null, 'x', { ...ENTRY, lat: 'N' }, ENTRY, ENTRY]);
+    sendResponse = response =>
+      sendJson(response, [null, 'x', { ...ENTRY, lat: 'N' }, ENTRY, ENTRY]);
 
-    expect(await search('Olavide')).toEqual([PLACE]);
+    expect(await searchPlaces('Olavide')).toEqual([PLACE]);
   });
 
   it.each([403, 429])('with status %d and HTML rejects with GeocoderBusyError', async status => {
-    respond = response => response.writeHead(status).end(HTML_BODY);
+    sendResponse = response => response.writeHead(status).end(HTML_BODY);
 
-    await expect(search('Olavide')).rejects.toBeInstanceOf(GeocoderBusyError);
+    await expect(searchPlaces('Olavide')).rejects.toBeInstanceOf(GeocoderBusyError);
   });
 
   it.each([200, 400, 503])('with status %d and HTML rejects with another error', async status => {
-    respond = response => response.writeHead(status).end(HTML_BODY);
+    sendResponse = response => response.writeHead(status).end(HTML_BODY);
 
-    await expect(search('Olavide')).rejects.not.toBeInstanceOf(GeocoderBusyError);
+    await expect(searchPlaces('Olavide')).rejects.not.toBeInstanceOf(GeocoderBusyError);
   });
 
   it('that never starts because the connection drops rejects', async () => {
-    respond = response => response.destroy();
+    sendResponse = response => response.destroy();
 
-    await expect(search('Olavide')).rejects.toBeDefined();
+    await expect(searchPlaces('Olavide')).rejects.toBeDefined();
   });
 
   it('reaches its own search when responses arrive out of order', async () => {
@@ -229,7 +230,7 @@ describe('timeout', () => {
   });
 
   it('leaves no timer after a response', async () => {
-    await search('Olavide');
+    await searchPlaces('Olavide');
 
     expect(clock.timerCount).toBe(0);
   });
@@ -256,11 +257,11 @@ describe('cancellation', () => {
 
   it('rejects a cached query whose signal has aborted', async () => {
     const controller = new PhoneAbortController();
-    await search('Olavide');
+    await searchPlaces('Olavide');
 
     controller.abort();
 
-    await expect(search('Olavide', { signal: controller.signal })).rejects.toMatchObject({
+    await expect(searchPlaces('Olavide', { signal: controller.signal })).rejects.toMatchObject({
       name: 'AbortError',
     });
   });
@@ -268,7 +269,7 @@ describe('cancellation', () => {
 
 describe('rate limit', () => {
   it('sends simultaneous searches one second apart', async () => {
-    const results = ['Sol', 'Olavide', 'Atocha'].map(query => search(query));
+    const results = ['Sol', 'Olavide', 'Atocha'].map(query => searchPlaces(query));
 
     for (const result of results) {
       await result;
@@ -280,12 +281,12 @@ describe('rate limit', () => {
 
   it('never sends a query that is aborted while it waits', async () => {
     const controller = new PhoneAbortController();
-    await search('Ola');
-    search('Olav', { signal: controller.signal }).catch(() => {});
+    await searchPlaces('Ola');
+    searchPlaces('Olav', { signal: controller.signal }).catch(() => {});
     await clock.advanceSeconds(0.9);
 
     controller.abort();
-    const result = search('Olavide');
+    const result = searchPlaces('Olavide');
     await clock.advanceSeconds(0.1);
     await result;
 
@@ -295,14 +296,14 @@ describe('rate limit', () => {
 
 describe('cache', () => {
   it('answers another spelling of a query without a request or a wait', async () => {
-    await search('Pza. de Olavide');
+    await searchPlaces('Pza. de Olavide');
 
-    expect(await search(' plaza  de OLAVIDE')).toEqual([PLACE]);
+    expect(await searchPlaces(' plaza  de OLAVIDE')).toEqual([PLACE]);
     expect(requests).toHaveLength(1);
   });
 
   it('answers a waiting query that an earlier search has completed', async () => {
-    const [first, second] = [search('Olavide'), search('Olavide')];
+    const [first, second] = [searchPlaces('Olavide'), searchPlaces('Olavide')];
 
     await first;
     await clock.advanceSeconds(1);
@@ -312,7 +313,7 @@ describe('cache', () => {
   });
 
   it('answers a query from a nearby origin', async () => {
-    await search('Olavide', { origin: { lat: 40.41, lng: -3.71 } });
+    await searchPlaces('Olavide', { origin: { lat: 40.41, lng: -3.71 } });
     await searchAfterInterval('Olavide', { origin: { lat: 40.42, lng: -3.69 } });
 
     expect(requests).toHaveLength(1);
@@ -321,7 +322,7 @@ describe('cache', () => {
   it.each([{ language: 'en' }, { origin: { lat: 41.4, lng: 2.2 } }])(
     'does not answer the query with %j',
     async options => {
-      await search('Olavide');
+      await searchPlaces('Olavide');
       await searchAfterInterval('Olavide', options);
 
       expect(requests).toHaveLength(2);
@@ -329,18 +330,18 @@ describe('cache', () => {
   );
 
   it('stores an empty result', async () => {
-    respond = response => sendJson(response, []);
+    sendResponse = response => sendJson(response, []);
 
-    await search('Olavide');
+    await searchPlaces('Olavide');
     await searchAfterInterval('Olavide');
 
     expect(requests).toHaveLength(1);
   });
 
   it('does not store a failure', async () => {
-    respond = response => response.writeHead(429).end();
-    await search('Olavide').catch(() => {});
-    respond = response => sendJson(response, [ENTRY]);
+    sendResponse = response => response.writeHead(429).end();
+    await searchPlaces('Olavide').catch(() => {});
+    sendResponse = response => sendJson(response, [ENTRY]);
 
     expect(await searchAfterInterval('Olavide')).toEqual([PLACE]);
   });

@@ -13,7 +13,7 @@ function setUpLimiter() {
 it('spaces simultaneous callers by the interval', async () => {
   const { clock, requestSlot, slotTimesMs } = setUpLimiter();
 
-  Array.from({ length: 3 }, () => requestSlot());
+  for (let count = 0; count < 3; count++) requestSlot();
   await clock.advanceSeconds(5);
 
   expect(slotTimesMs).toEqual([0, 1000, 2000]);
@@ -24,7 +24,7 @@ it('allows no burst after an idle period', async () => {
   await requestSlot();
   await clock.advanceSeconds(60);
 
-  Array.from({ length: 2 }, () => requestSlot());
+  for (let count = 0; count < 2; count++) requestSlot();
   await clock.advanceSeconds(5);
 
   expect(slotTimesMs).toEqual([0, 60_000, 61_000]);

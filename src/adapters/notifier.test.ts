@@ -23,18 +23,18 @@ function loadNotifier(platform: 'android' | 'ios') {
     Platform,
     TurboModuleRegistry,
   } = require('react-native');
-  const mockOperation = () => jest.fn().mockResolvedValue(undefined);
+  const createMockOperation = () => jest.fn().mockResolvedValue(undefined);
   const native = {
     getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
     addListener: jest.fn(),
     removeListeners: jest.fn(),
-    createChannel: mockOperation(),
-    setNotificationCategories: mockOperation(),
-    displayNotification: mockOperation(),
-    createTriggerNotification: mockOperation(),
-    cancelNotification: mockOperation(),
-    cancelDisplayedNotification: mockOperation(),
-    cancelAllNotificationsWithIds: mockOperation(),
+    createChannel: createMockOperation(),
+    setNotificationCategories: createMockOperation(),
+    displayNotification: createMockOperation(),
+    createTriggerNotification: createMockOperation(),
+    cancelNotification: createMockOperation(),
+    cancelDisplayedNotification: createMockOperation(),
+    cancelAllNotificationsWithIds: createMockOperation(),
   };
   const headlessTasks = new Map<string, () => (event: object) => Promise<void>>();
   jest

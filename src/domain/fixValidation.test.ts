@@ -10,7 +10,7 @@ function createRawFix(timestampS, changes = {}) {
   return { ...ORIGIN, accuracyM: 5, speedMps: 1, timestampMs, ...changes };
 }
 
-const validateOne = changes =>
+const validateChangedFix = changes =>
   validateFix(createFixTimeline(0, WATCH_START_WALL_MS), createRawFix(1, changes), 1000).fix;
 
 /** Returns the time of each fix, or null when it is dropped. A delivery is [nowS, timestampS]. */
@@ -37,15 +37,15 @@ it.each([
   { accuracyM: NaN },
   { timestampMs: NaN },
 ])('drops a fix with %p', changes => {
-  expect(validateOne(changes)).toBeNull();
+  expect(validateChangedFix(changes)).toBeNull();
 });
 
 it.each([{ lat: 0 }, { lng: 0 }, { lat: -90, lng: 180 }])('keeps a fix with %p', changes => {
-  expect(validateOne(changes)).toMatchObject(changes);
+  expect(validateChangedFix(changes)).toMatchObject(changes);
 });
 
 it.each([-1, NaN, null])('reports a speed of %p as unknown', speedMps => {
-  expect(validateOne({ speedMps }).speedMps).toBeNull();
+  expect(validateChangedFix({ speedMps }).speedMps).toBeNull();
 });
 
 it('drops a fix from before the watch began, however often it is delivered', () => {

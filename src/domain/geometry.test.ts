@@ -14,10 +14,10 @@ const MAX_RELATIVE_ERROR = 0.006;
 const MADRID = { lat: 40.4168, lng: -3.7038 };
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 2000 };
 
-const arbitraryDegrees = limit =>
+const createDegreesArbitrary = limit =>
   fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map(microdegrees => microdegrees / 1e6);
-const arbitraryPoint = maxLat =>
-  fc.record({ lat: arbitraryDegrees(maxLat), lng: arbitraryDegrees(180) });
+const createPointArbitrary = maxLat =>
+  fc.record({ lat: createDegreesArbitrary(maxLat), lng: createDegreesArbitrary(180) });
 const arbitraryOffsetM = fc.integer({ min: -20_000, max: 20_000 });
 
 function expectGeodesicDistance(from, to) {
@@ -41,7 +41,7 @@ describe('getDistanceM', () => {
 
   it('is within 0.6% of the geodesic between any two points', () => {
     fc.assert(
-      fc.property(arbitraryPoint(90), arbitraryPoint(90), expectGeodesicDistance),
+      fc.property(createPointArbitrary(90), createPointArbitrary(90), expectGeodesicDistance),
       PROPERTY_OPTIONS,
     );
   });
@@ -50,7 +50,7 @@ describe('getDistanceM', () => {
     const azimuths = fc.integer({ min: 0, max: 359 });
     const distancesM = fc.integer({ min: 1, max: 5000 });
     fc.assert(
-      fc.property(arbitraryPoint(90), azimuths, distancesM, (from, azimuth, distanceM) => {
+      fc.property(createPointArbitrary(90), azimuths, distancesM, (from, azimuth, distanceM) => {
         const { lat2, lon2 } = Geodesic.WGS84.Direct(from.lat, from.lng, azimuth, distanceM);
         expectGeodesicDistance(from, { lat: lat2, lng: lon2 });
       }),
@@ -89,7 +89,7 @@ describe('wrapLongitude', () => {
 describe('projectPoint', () => {
   it('is the inverse of unprojectPoint', () => {
     fc.assert(
-      fc.property(arbitraryPoint(85), arbitraryOffsetM, arbitraryOffsetM, (origin, x, y) => {
+      fc.property(createPointArbitrary(85), arbitraryOffsetM, arbitraryOffsetM, (origin, x, y) => {
         const projected = projectPoint(origin, unprojectPoint(origin, { x, y }));
         expect(getPlanarDistanceM(projected, { x, y })).toBeLessThan(1e-6);
       }),

@@ -1,10 +1,9 @@
 // Tests how a route is classified, and when its loop counts as complete.
 import { createPoint } from '../../test/builders';
-import { createLaps, createRectangle } from '../../test/generatedPaths';
+import { createLaps, createRectangle, toGeoPoints } from '../../test/generatedPaths';
 import { createGuide, isLoop, isLoopIncomplete, isNearGuide } from './guide';
 
-const toPoints = waypoints => waypoints.map(([eastM, northM]) => createPoint(eastM, northM));
-const createTestGuide = waypoints => createGuide('route', toPoints(waypoints));
+const createTestGuide = waypoints => createGuide('route', toGeoPoints(waypoints));
 
 const BLOCK = createRectangle(300, 200);
 const CORNER = BLOCK.slice(0, 3);
@@ -62,7 +61,7 @@ describe('isLoop', () => {
 });
 
 describe('isLoopIncomplete', () => {
-  const isIncomplete = (route, walk) => isLoopIncomplete(createTestGuide(route), toPoints(walk));
+  const isIncomplete = (route, walk) => isLoopIncomplete(createTestGuide(route), toGeoPoints(walk));
 
   it('is false for a one-way route', () => {
     expect(isIncomplete(CORNER, [])).toBe(false);

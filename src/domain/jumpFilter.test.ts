@@ -3,7 +3,7 @@ import { createFix } from '../../test/generatedPaths';
 import { EMPTY_JUMP_FILTER, filterJumps } from './jumpFilter';
 
 /** Returns the positions that are accepted out of `eastsM`, which are `intervalS` apart. */
-function listAccepted(eastsM, intervalS = 5) {
+function listAcceptedPositions(eastsM, intervalS = 5) {
   const fixes = eastsM.map((eastM, index) => createFix(index * intervalS, eastM));
   let filter = EMPTY_JUMP_FILTER;
   return fixes.flatMap(fix => {
@@ -14,44 +14,44 @@ function listAccepted(eastsM, intervalS = 5) {
 }
 
 it('holds the first fix until a second one confirms it', () => {
-  expect(listAccepted([0])).toEqual([]);
+  expect(listAcceptedPositions([0])).toEqual([]);
 });
 
 it('accepts the fixes of a run without delay', () => {
-  expect(listAccepted([0, 22, 44])).toEqual([0, 22, 44]);
+  expect(listAcceptedPositions([0, 22, 44])).toEqual([0, 22, 44]);
 });
 
 it('holds a jump until the next fix', () => {
-  expect(listAccepted([0, 7, 500])).toEqual([0, 7]);
+  expect(listAcceptedPositions([0, 7, 500])).toEqual([0, 7]);
 });
 
 it('drops a jump that the next fix contradicts', () => {
-  expect(listAccepted([0, 7, 500, 21])).toEqual([0, 7, 21]);
+  expect(listAcceptedPositions([0, 7, 500, 21])).toEqual([0, 7, 21]);
 });
 
 it('accepts a jump that the next fix confirms', () => {
-  expect(listAccepted([0, 7, 500, 507])).toEqual([0, 7, 500, 507]);
+  expect(listAcceptedPositions([0, 7, 500, 507])).toEqual([0, 7, 500, 507]);
 });
 
 it('drops a first fix that the next two contradict', () => {
-  expect(listAccepted([500, 0, 7])).toEqual([0, 7]);
+  expect(listAcceptedPositions([500, 0, 7])).toEqual([0, 7]);
 });
 
 it('keeps the first fix when the second is a glitch', () => {
-  expect(listAccepted([0, 500, 14])).toEqual([0, 14]);
+  expect(listAcceptedPositions([0, 500, 14])).toEqual([0, 14]);
 });
 
 it('follows a vehicle one fix behind', () => {
-  expect(listAccepted([0, 7, 150, 300, 450])).toEqual([0, 7, 150, 300]);
+  expect(listAcceptedPositions([0, 7, 150, 300, 450])).toEqual([0, 7, 150, 300]);
 });
 
 it('drops a small glitch that is too fast for a runner', () => {
-  expect(listAccepted([0, 1, 25, 3], 1)).toEqual([0, 1, 3]);
+  expect(listAcceptedPositions([0, 1, 25, 3], 1)).toEqual([0, 1, 3]);
 });
 
 it.each([
   [90, [0, 7, 90]],
   [120, [0, 7]],
 ])('after a gap in fixes, for a move to %i m accepts %j', (eastM, expected) => {
-  expect(listAccepted([0, 7, eastM], 60)).toEqual(expected);
+  expect(listAcceptedPositions([0, 7, eastM], 60)).toEqual(expected);
 });

@@ -1,6 +1,6 @@
 // Tests progress toward a destination, arrival, and the remaining distance.
 import { createPlace, createPoint } from '../../test/builders';
-import { createFix, createLaps, createRectangle } from '../../test/generatedPaths';
+import { createFix, createLaps, createRectangle, toGeoPoints } from '../../test/generatedPaths';
 import { createGuide } from './guide';
 import {
   getRemainingDistanceM,
@@ -15,7 +15,7 @@ const BLOCK = createRectangle(300, 200);
 const PLAN = { destination: createPlace('Home', 0), guide: null };
 
 function createGuidedPlan(waypoints) {
-  const points = waypoints.map(([eastM, northM]) => createPoint(eastM, northM));
+  const points = toGeoPoints(waypoints);
   return { destination: { label: 'Route', ...points.at(-1) }, guide: createGuide('id', points) };
 }
 

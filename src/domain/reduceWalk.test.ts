@@ -1,5 +1,4 @@
 // The rules that a scenario cannot isolate. test/services covers the others.
-import { getRemainingSeconds } from './checkIn';
 import { reduceWalk } from './reduceWalk';
 import { createWalkState, getWalkPhase } from './walkState';
 
@@ -50,12 +49,4 @@ it('ignores every event after the walk has ended', () => {
   const transition = reduceWalk(state, { type: 'contact_call_requested' }, createContext(500));
 
   expect(transition).toEqual({ state });
-});
-
-it.each([
-  [0, 30],
-  [29_001, 1],
-  [31_000, 0],
-])('shows the countdown at %i ms as %i s', (nowMs, expectedSeconds) => {
-  expect(getRemainingSeconds(30_000, nowMs)).toBe(expectedSeconds);
 });

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import simplify from 'simplify-js';
-import {
-  findNearestSegmentPoint,
-  getPathLengthM,
-  getPlanarDistanceM,
-  projectPoint,
-  unprojectPoint,
-} from './geometry';
+import { findIndexes, getWorstDeviationM } from '../../test/pathDeviation';
+import { getPathLengthM, projectPoint, unprojectPoint } from './geometry';
 import { simplifyPath } from './simplifyPath';
 
 const MADRID = { lat: 40.4168, lng: -3.7038 };
@@ -38,21 +33,9 @@ const arbitraryPath = fc
     });
   });
 
-/** Returns the greatest distance from a point of `path` to the segment that replaced it. */
 function getMaxDeviationM(path, simplified) {
-  const project = point => projectPoint(path[0], point);
-  let nextIndex = 0;
-  let maxDeviationM = 0;
-  for (const point of path) {
-    if (point === simplified[nextIndex]) {
-      nextIndex++;
-      continue;
-    }
-    const [start, end] = [simplified[nextIndex - 1], simplified[nextIndex]].map(project);
-    const nearest = findNearestSegmentPoint(project(point), start, end);
-    maxDeviationM = Math.max(maxDeviationM, getPlanarDistanceM(project(point), nearest));
-  }
-  return maxDeviationM;
+  const planarPath = path.map(point => projectPoint(path[0], point));
+  return getWorstDeviationM(planarPath, findIndexes(path, simplified));
 }
 
 // prettier-ignore

@@ -4,7 +4,8 @@ import { addFix, EMPTY_TRACK, getLastAcceptedFix } from './track';
 
 const createTrack = fixes => fixes.reduce((track, fix) => addFix(track, fix).track, EMPTY_TRACK);
 const listTimesS = track => track.recentFixes.map(fix => fix.timeMs / 1000);
-const createFixes = (count, createAt) => Array.from({ length: count }, (_, s) => createAt(s));
+const createFixes = (count, createFixAt) =>
+  Array.from({ length: count }, (_, timeS) => createFixAt(timeS));
 
 it('keeps a fix every 5 s at walking speed', () => {
   const track = createTrack(createFixes(12, timeS => createFix(timeS, 1.4 * timeS)));
@@ -38,7 +39,9 @@ describe('a fix with accuracy worse than 50 m', () => {
   });
 
   it('does not delay the next usable sample', () => {
-    const track = createTrack(createFixes(8, s => createFix(s, 0, 0, s === 5 ? 80 : 5)));
+    const track = createTrack(
+      createFixes(8, timeS => createFix(timeS, 0, 0, timeS === 5 ? 80 : 5)),
+    );
 
     expect(listTimesS(track)).toEqual([0, 6]);
   });

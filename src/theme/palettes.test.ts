@@ -7,18 +7,18 @@ const BODY_COLORS = ['text', 'textSecondary'];
 const TONE_COLORS = Object.values(TONES).map(({ text }) => text);
 const TONE_SURFACES = Object.values(TONES).map(({ background }) => background);
 
-function combine(textColors, surfaces) {
+function createColorPairs(textColors, surfaces) {
   return textColors.flatMap(text => surfaces.map(background => ({ text, background })));
 }
 
 const PAIRS = [
   ...Object.values(TONES),
   ...Object.values(BUTTON_VARIANTS).flatMap(({ text, background }) =>
-    combine([text], background ? [background] : NEUTRAL_SURFACES),
+    createColorPairs([text], background ? [background] : NEUTRAL_SURFACES),
   ),
-  ...combine([...BODY_COLORS, ...TONE_COLORS], NEUTRAL_SURFACES),
-  ...combine(BODY_COLORS, [...TONE_SURFACES, 'mapLand']),
-  ...combine(['textOnFill'], ['accentFill', 'dangerFill', 'dangerFillPressed']),
+  ...createColorPairs([...BODY_COLORS, ...TONE_COLORS], NEUTRAL_SURFACES),
+  ...createColorPairs(BODY_COLORS, [...TONE_SURFACES, 'mapLand']),
+  ...createColorPairs(['textOnFill'], ['accentFill', 'dangerFill', 'dangerFillPressed']),
 ];
 
 /** Returns WCAG 2's relative luminance of `hexColor`, given as `#RRGGBB`. */
@@ -55,7 +55,7 @@ describe('contrast', () => {
   });
 
   it('is at least 4.5:1 over the camera and a capture, which are always dark', () => {
-    const pairs = combine([...BODY_COLORS, ...TONE_COLORS], ['mediaBackground']);
+    const pairs = createColorPairs([...BODY_COLORS, ...TONE_COLORS], ['mediaBackground']);
 
     expect(listLowContrastPairs(DARK_PALETTE, pairs)).toEqual([]);
   });

@@ -5,7 +5,6 @@ import {
   getButton,
   getHeading,
   holdCallButton,
-  launchApp,
   openPrompt,
   openWalk,
   pressButton,
@@ -134,10 +133,15 @@ describe('with the React tree unmounted', () => {
 });
 
 describe('the escalation screen', () => {
-  it('shows her position, and does not claim that the call was answered', async () => {
+  it('does not claim that the call was answered', async () => {
     await openEscalation();
 
     expect(screen.getByText(/We can't tell if the call was answered/)).toBeOnTheScreen();
+  });
+
+  it('shows her position', async () => {
+    await openEscalation();
+
     expect(screen.getByText('40.41680, -3.70380')).toBeOnTheScreen();
   });
 
@@ -219,51 +223,5 @@ describe('the escalation screen', () => {
     await restartApp(phone, 20);
 
     expect(getHeading(/^Call to Marta started/)).toBeOnTheScreen();
-  });
-});
-
-describe('practice', () => {
-  async function openPractice() {
-    const phone = await launchApp();
-    await pressButton('Settings', 'Practise a check-in', 'Start practice');
-    return phone;
-  }
-
-  it('shows the real prompt, marked as a practice', async () => {
-    const phone = await openPractice();
-
-    await runAndRender(() => phone.wait(5));
-
-    expect(screen.getByText('Practice: nobody is called')).toBeOnTheScreen();
-    expect(screen.getByRole('timer', { name: '25 seconds left' })).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['"I\'m okay"', () => pressButton("I'm okay"), /On a real walk you would carry on/],
-    ['"Call my contact"', () => pressButton('Call my contact'), /that button calls your contact/],
-    ['a timeout', phone => runAndRender(() => phone.wait(30)), /^Time ran out/],
-  ])('explains %s, and calls nobody', async (_, answerPrompt, explanation) => {
-    const phone = await openPractice();
-
-    await answerPrompt(phone);
-
-    expect(screen.getByText(explanation)).toBeOnTheScreen();
-    expect(phone.ports.dialer.events).toEqual([]);
-  });
-
-  it('places the test call', async () => {
-    const phone = await launchApp();
-
-    await pressButton('Settings', 'Practise a check-in', 'Call Marta');
-
-    expect(phone.ports.dialer.placedCalls).toEqual([TEST_CONTACT.phoneE164]);
-  });
-
-  it('is disabled during a walk', async () => {
-    await openWalk();
-
-    await pressButton(/^Check-ins on/, 'Practise a check-in');
-
-    expect(getButton('Start practice')).toBeDisabled();
   });
 });

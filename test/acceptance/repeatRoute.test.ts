@@ -22,20 +22,20 @@ const FINAL_STOP_S = 15;
 const BLOCK = createRectangle(300, 200);
 const LOOP = createLaps(BLOCK, 1);
 
-const run = waypoints => followWaypoints(waypoints, RUNNING_SPEED_MPS);
+const listRunPositions = waypoints => followWaypoints(waypoints, RUNNING_SPEED_MPS);
 
 describe.each([
   ['white', 'correlated', WHITE_NOISE, CORRELATED_NOISE],
   ['correlated', 'white', CORRELATED_NOISE, WHITE_NOISE],
 ])('saved with %s noise and repeated with %s noise', (_, __, savedNoise, repeatNoise) => {
-  async function repeat(savedWaypoints, positions) {
-    const route = await saveRoute(recordFixes(run(savedWaypoints), savedNoise, 1));
+  async function repeatRoute(savedWaypoints, positions) {
+    const route = await saveRoute(recordFixes(listRunPositions(savedWaypoints), savedNoise, 1));
     const fixes = recordFixes(appendStop(positions, FINAL_STOP_S), repeatNoise, 2);
     return replayWalk(fixes, { route });
   }
 
-  async function expectArrivalAtEnd(savedWaypoints, positions = run(savedWaypoints)) {
-    const { arrivedAtS, checkIns } = await repeat(savedWaypoints, positions);
+  async function expectArrivalAtEnd(savedWaypoints, positions = listRunPositions(savedWaypoints)) {
+    const { arrivedAtS, checkIns } = await repeatRoute(savedWaypoints, positions);
 
     expect(checkIns).toEqual([]);
     expect(arrivedAtS).toBeGreaterThan(positions.length - 30);
@@ -58,25 +58,26 @@ describe.each([
   it('a loop walked in reverse arrives with no prompt', () =>
     expectArrivalAtEnd(LOOP, followWaypoints([...LOOP].reverse())));
 
-  it('a one-way route joined midway arrives', () => expectArrivalAtEnd(BLOCK, run(BLOCK.slice(2))));
+  it('a one-way route joined midway arrives', () =>
+    expectArrivalAtEnd(BLOCK, listRunPositions(BLOCK.slice(2))));
 
   it('a one-way route cut short arrives', () =>
-    expectArrivalAtEnd(BLOCK, run([BLOCK[0], BLOCK[3]])));
+    expectArrivalAtEnd(BLOCK, listRunPositions([BLOCK[0], BLOCK[3]])));
 
   it('a loop cut short keeps monitoring at its end', async () => {
-    const positions = appendStop(run(createLaps(createRectangle(150, 200), 1)), 300);
+    const positions = appendStop(listRunPositions(createLaps(createRectangle(150, 200), 1)), 300);
 
-    const { arrivedAtS, checkIns } = await repeat(LOOP, positions);
+    const { arrivedAtS, checkIns } = await repeatRoute(LOOP, positions);
 
     expect(arrivedAtS).toBeNull();
     expect(checkIns[0].reason).toBe('stationary');
   });
 
   it('leaving the guide prompts 180 s after the last position near it', async () => {
-    const positions = run(createLine(1100));
+    const positions = listRunPositions(createLine(1100));
     const departureS = positions.findIndex(({ x }) => x > 300 + 50);
 
-    const { checkIns } = await repeat(LOOP, positions);
+    const { checkIns } = await repeatRoute(LOOP, positions);
 
     expect(checkIns[0].reason).toBe('not_approaching');
     expect(Math.abs(checkIns[0].promptedAtS - (departureS + 180))).toBeLessThanOrEqual(10);
@@ -85,7 +86,7 @@ describe.each([
 
 describe('the saved path of a run of over 500 steps', () => {
   const corners = createStreets(50);
-  const fixes = recordFixes(appendStop(run(corners), 5), NO_NOISE);
+  const fixes = recordFixes(appendStop(listRunPositions(corners), 5), NO_NOISE);
   let points;
 
   beforeAll(async () => {

@@ -47,7 +47,7 @@ describe('the summary', () => {
     expect(await phone.readStored(ROUTES)).toEqual([]);
   });
 
-  it('trims a name, and accepts 40 characters', async () => {
+  it('accepts a name that has 40 characters after trimming', async () => {
     const phone = await openSummary();
 
     await saveRoute(`  ${'ñ'.repeat(40)} `);

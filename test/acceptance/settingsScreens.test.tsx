@@ -148,7 +148,7 @@ describe.each([
   ['a truncated', '{"version":1,"da', /^A saved item was damaged/],
   ['a newer-version', NEWER_RECORD_TEXT, /^Some data is from a newer Tuvera/],
 ])('%s record', (_, storedText, message) => {
-  it('is reported on Home, with the contact that it cost', async () => {
+  it('is reported on Home, beside the no-contact banner', async () => {
     const phone = await launchApp();
     phone.ports.keyValueStore.entries.set(CONTACT_KEY, storedText);
 

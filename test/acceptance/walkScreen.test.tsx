@@ -211,7 +211,7 @@ describe('the map', () => {
 });
 
 describe('an arrival under another screen', () => {
-  async function arriveUnder(buttonName) {
+  async function arriveUnderScreen(buttonName) {
     const phone = await launchApp();
     await runAndRender(() => phone.services.starter.startWalkTo(createPlace('Square', 100)));
     await pressButton(buttonName);
@@ -219,13 +219,13 @@ describe('an arrival under another screen', () => {
   }
 
   it('closes Settings and shows the summary', async () => {
-    await arriveUnder(/Check-ins on/);
+    await arriveUnderScreen(/Check-ins on/);
 
     expect(getHeading("You've arrived")).toBeOnTheScreen();
   });
 
   it('leaves the camera open', async () => {
-    await arriveUnder('Camera');
+    await arriveUnderScreen('Camera');
 
     expect(getButton('Take photo')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { createPlace } from '../builders';
-import { launchPhone, startCheckIn, startWalk } from '../TestPhone';
+import { launchPhone, startCheckIn, startWalk, startWalkTo } from '../TestPhone';
 
 const IDLE_ACTIVITY = { watchCount: 0, timerCount: 0, taskText: null };
 
@@ -40,8 +40,7 @@ describe('in the background with no walk, no watch, timer or task runs', () => {
   });
 
   it('after an arrival in the background', async () => {
-    const phone = await launchPhone();
-    await phone.services.starter.startWalkTo(createPlace('Home', 100));
+    const phone = await startWalkTo(createPlace('Home', 100));
     phone.ports.deviceStatus.setForeground(false);
 
     await phone.walkTo(100);
@@ -115,29 +114,5 @@ describe('a task that fails to start', () => {
     await starter.startFreeWalk();
 
     expect(phone.ports.backgroundTask.text).not.toBeNull();
-  });
-});
-
-describe('a change of language', () => {
-  it('reaches the task, the check-in and the scheduled notification at once', async () => {
-    const { services, ports } = await startCheckIn();
-
-    services.profile.updateSettings({ language: 'es' });
-
-    const t = services.i18n.getFixedT('es');
-    expect([
-      ports.backgroundTask.text.title,
-      ports.notifier.visible.get('check_in').title,
-      ports.notifier.scheduled.get('monitoring_stopped').text.title,
-    ]).toEqual([t('notification.walkInProgress'), '¿Estás bien?', t('notification.stoppedTitle')]);
-  });
-
-  it('is stored, and wins over the language of the phone', async () => {
-    const phone = await launchPhone({ languageCodes: ['en'] });
-    phone.services.profile.updateSettings({ language: 'es' });
-
-    await phone.restart();
-
-    expect(phone.services.i18n.language).toBe('es');
   });
 });

@@ -5,10 +5,15 @@ const confirmOk = phone => phone.services.monitor.dispatch({ type: 'ok_confirmed
 const finishWalk = phone => phone.services.monitor.dispatch({ type: 'finish_requested' });
 
 describe.each(['android', 'ios'])('a prompt on %s', platform => {
-  it('sounds the alarm and shows over the lock screen', async () => {
+  it('sounds the alarm', async () => {
     const { ports } = await startCheckIn({ platform });
 
     expect(ports.alarmPlayer.mode).toBe('sound');
+  });
+
+  it('shows over the lock screen', async () => {
+    const { ports } = await startCheckIn({ platform });
+
     expect(ports.deviceStatus.isShownOverLockScreen).toBe(true);
   });
 
@@ -77,7 +82,7 @@ describe.each(['android', 'ios'])('a prompt on %s', platform => {
     expect(await phone.readCheckIns()).toMatchObject([{ outcome: 'interrupted' }]);
   });
 
-  it('cannot be paused away', async () => {
+  it('ignores a pause request', async () => {
     const phone = await startCheckIn({ platform });
 
     phone.services.monitor.dispatch({ type: 'pause_requested', durationMs: 300_000 });
@@ -86,7 +91,7 @@ describe.each(['android', 'ios'])('a prompt on %s', platform => {
   });
 });
 
-describe('what the notification promises', () => {
+describe('the check-in notification', () => {
   it.each([
     ['on Android', {}, "If you don't answer, we'll call Marta."],
     ['on iPhone', { platform: 'ios' }, 'Calling Marta needs a tap.'],
@@ -96,13 +101,13 @@ describe('what the notification promises', () => {
       { configurePorts: ports => (ports.permissionClient.statuses.phone = 'blocked') },
       'Calling Marta needs a tap.',
     ],
-  ])('is true %s', async (_condition, options, expectedText) => {
+  ])('states the result of a timeout %s', async (_condition, options, expectedText) => {
     const { ports } = await startCheckIn(options);
 
     expect(ports.notifier.visible.get('check_in').body).toContain(expectedText);
   });
 
-  it('is true when airplane mode is switched on while the app is in the background', async () => {
+  it('reports airplane mode that is switched on while the app is in the background', async () => {
     const phone = await startWalk();
     phone.ports.deviceStatus.setForeground(false);
 
@@ -150,7 +155,7 @@ describe('a call that she starts', () => {
     expect(phone.getPhase()).toBe('checking');
   });
 
-  it('keeps an active walk active, and is logged with the walk and her position', async () => {
+  it('keeps an active walk active', async () => {
     const phone = await startWalk();
     await phone.standStill(5);
 
@@ -158,6 +163,15 @@ describe('a call that she starts', () => {
     await phone.wait(0);
 
     expect(phone.getPhase()).toBe('active');
+  });
+
+  it('is logged with the walk and her position', async () => {
+    const phone = await startWalk();
+    await phone.standStill(5);
+
+    phone.services.monitor.callContact();
+    await phone.wait(0);
+
     expect(await phone.readIncidents()).toMatchObject([
       { type: 'contact_call', result: 'call_placed', walkId: phone.getWalk().id, lat: 40.4168 },
     ]);
@@ -254,14 +268,14 @@ describe('an escalation', () => {
   });
 
   it.each([
-    [true, 'finished'],
-    [false, 'escalated'],
-  ])('with the unlock accepted: %s, is %s after Finish', async (isUnlockAccepted, phase) => {
+    ['finished', true],
+    ['escalated', false],
+  ])('is %s after Finish when isUnlockAccepted is %s', async (expectedPhase, isUnlockAccepted) => {
     const phone = await startEscalation();
     phone.ports.deviceStatus.isUnlockAccepted = isUnlockAccepted;
 
     await phone.services.monitor.finishAfterUnlock();
 
-    expect(phone.getPhase()).toBe(phase);
+    expect(phone.getPhase()).toBe(expectedPhase);
   });
 });

@@ -23,12 +23,19 @@ describe.each(['android', 'ios'])('112 on %s', platform => {
     ]);
   });
 
-  it('logs an incident and closes the sheet', async () => {
+  it('closes the sheet after a hold', async () => {
     const phone = await launchPhone({ platform });
 
     await phone.holdEmergencyButton();
 
     expect(getSheet(phone).isOpen).toBe(false);
+  });
+
+  it('logs an incident after a hold', async () => {
+    const phone = await launchPhone({ platform });
+
+    await phone.holdEmergencyButton();
+
     expect(await phone.readIncidents()).toMatchObject([
       { type: 'panic_112', result: 'dialer_opened', walkId: null },
     ]);

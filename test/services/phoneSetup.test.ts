@@ -2,7 +2,7 @@ import { getGpsStatus } from '../../src/domain/fix';
 import { listSetupProblems } from '../../src/domain/phoneSetup';
 import { getReadiness, isLocationAvailable } from '../../src/services/PhoneSetupService';
 import { createPlace, createPoint } from '../builders';
-import { launchPhone, startWalk } from '../TestPhone';
+import { launchPhone, startWalk, startWalkTo } from '../TestPhone';
 
 function listProblems({ services }) {
   const hasContact = services.profile.getContact() !== null;
@@ -85,7 +85,7 @@ describe('Start', () => {
     expect(await services.starter.startFreeWalk()).toBe('blocked');
   });
 
-  it('walks home offline, and remembers the destination', async () => {
+  it('walks to the stored home offline', async () => {
     const homePlace = createPlace('Calle Mayor 1', 500);
     const phone = await launchPhone();
     phone.services.profile.updateSettings({ homePlace });
@@ -95,7 +95,14 @@ describe('Start', () => {
     await phone.services.starter.startWalkTo(phone.services.profile.getSettings().homePlace);
 
     expect(phone.getWalk().destination).toEqual(homePlace);
-    expect(phone.services.profile.getSettings().recentPlaces).toEqual([homePlace]);
+  });
+
+  it('adds the destination to the recent places', async () => {
+    const destination = createPlace('Calle Mayor 1', 500);
+
+    const { services } = await startWalkTo(destination);
+
+    expect(services.profile.getSettings().recentPlaces).toEqual([destination]);
   });
 });
 

@@ -2,7 +2,7 @@ import { getElapsedMs } from '../../src/domain/walkState';
 import { WALKS } from '../../src/storage/collections';
 import { createPlace } from '../builders';
 import { killProcess } from '../fakes/createFakePorts';
-import { launchPhone, startCheckIn, startEscalation, startWalk, TestPhone } from '../TestPhone';
+import { startCheckIn, startEscalation, startWalk, startWalkTo, TestPhone } from '../TestPhone';
 
 describe.each(['android', 'ios'])('a process kill on %s', platform => {
   it.each([
@@ -15,8 +15,7 @@ describe.each(['android', 'ios'])('a process kill on %s', platform => {
       phone => phone.services.monitor.dispatch({ type: 'pause_requested', durationMs: 600_000 }),
     ],
   ])('while %s keeps the whole path and the state', async (_state, expectedPhase, enterState) => {
-    const phone = await launchPhone({ platform });
-    await phone.services.starter.startWalkTo(createPlace('Library', 2000));
+    const phone = await startWalkTo(createPlace('Library', 2000), { platform });
     await phone.walkTo(400);
     await enterState(phone);
     const { id, destination, pauseEndsAtMs, escalation, track } = phone.getWalk();
@@ -39,7 +38,7 @@ describe.each(['android', 'ios'])('a process kill on %s', platform => {
 });
 
 describe('a recovered walk', () => {
-  it('resets its triggers, and monitors in the background again', async () => {
+  it('resets its triggers, and calls from the background', async () => {
     const phone = await startWalk();
     await phone.standStill(100);
 
@@ -48,6 +47,13 @@ describe('a recovered walk', () => {
     await phone.standStill(160);
 
     expect(phone.getCallTimesS()).toEqual([350]);
+  });
+
+  it('starts the background task again', async () => {
+    const phone = await startWalk();
+
+    await phone.restart(100);
+
     expect(phone.ports.backgroundTask.text).not.toBeNull();
   });
 
@@ -72,7 +78,7 @@ describe('a recovered walk', () => {
     expect(getElapsedMs(phone.getWalk())).toBe(360_000);
   });
 
-  it('keeps the slower pace of repeated timeouts', async () => {
+  it('keeps the backoff of repeated timeouts', async () => {
     const phone = await startWalk();
     await phone.wait(400);
 
@@ -223,7 +229,7 @@ describe('a walk that was silent for over an hour', () => {
 });
 
 describe('the "check-ins have stopped" notification', () => {
-  it('stays between 2 and 3 minutes ahead while the walk runs', async () => {
+  it('stays 120 to 150 s ahead while the walk runs', async () => {
     const phone = await startWalk();
     const { notifier, clock } = phone.ports;
 
@@ -231,7 +237,7 @@ describe('the "check-ins have stopped" notification', () => {
       await phone.move(1, 1.4);
       const { dueAtMs } = notifier.scheduled.get('monitoring_stopped');
       expect(dueAtMs - clock.getMonotonicTimeMs()).toBeGreaterThanOrEqual(120_000);
-      expect(dueAtMs - clock.getMonotonicTimeMs()).toBeLessThanOrEqual(180_000);
+      expect(dueAtMs - clock.getMonotonicTimeMs()).toBeLessThanOrEqual(150_000);
     }
   });
 

@@ -59,14 +59,14 @@ const STORED_COUNTS = {
 };
 
 describe('the data of format version 1', () => {
-  it('opens whole', async () => {
+  it('loads every record', async () => {
     const phone = await launchWithData();
 
     expect(await countLoadedRecords(phone)).toEqual(STORED_COUNTS);
     expect(getReadProblem(phone)).toBeNull();
   });
 
-  it('gives her settings and contact', async () => {
+  it('loads her settings and contact', async () => {
     const { services } = await launchWithData();
 
     expect(services.profile.store.getState()).toMatchObject({
@@ -88,7 +88,7 @@ describe.each([
   ['truncated', 'corrupt', text => text.slice(0, -10)],
   ['empty', 'corrupt', () => ''],
   ['newer', 'newer_version', text => text.replace('"version":1', '"version":2')],
-])('a %s record', (_damage, expectedProblem, damageText) => {
+])('a %s record', (_kind, expectedProblem, corruptText) => {
   it.each([
     ['settings', { settings: 0 }],
     ['contact', { contact: 0 }],
@@ -102,7 +102,7 @@ describe.each([
     ['media/', { media: 1 }],
   ])('at %s is reported and set aside, and the rest load', async (prefix, changedCounts) => {
     const key = findKey(prefix);
-    const text = damageText(STORED_DATA[key]);
+    const text = corruptText(STORED_DATA[key]);
 
     const phone = await launchWithData({ [key]: text });
 
@@ -114,7 +114,7 @@ describe.each([
   });
 });
 
-it('deletes a damaged part of the track with the rest of it', async () => {
+it('deletes a corrupt chunk of the track with the rest of it', async () => {
   const phone = await launchWithData({ [findKey('track/')]: '{"lat":40.4' });
 
   phone.services.monitor.dispatch({ type: 'finish_requested' });
@@ -145,7 +145,7 @@ describe('a failed read', () => {
     expect(getEntries(phone)).toEqual(STORED_DATA);
   });
 
-  it('opens everything on a later try', async () => {
+  it('loads every record on a retry', async () => {
     const phone = await launchWithData({}, 'reads');
 
     phone.ports.keyValueStore.failure = null;
@@ -156,8 +156,8 @@ describe('a failed read', () => {
 });
 
 describe('"Delete all my data"', () => {
-  async function launchWithEverything() {
-    const phone = await launchWithData({ [findKey('incident/')]: 'damaged' });
+  async function launchWithEveryRecordType() {
+    const phone = await launchWithData({ [findKey('incident/')]: 'corrupt' });
     const { monitor, media } = phone.services;
     await countLoadedRecords(phone);
     monitor.dispatch({ type: 'finish_requested' });
@@ -168,7 +168,7 @@ describe('"Delete all my data"', () => {
   }
 
   it('leaves no record or file', async () => {
-    const phone = await launchWithEverything();
+    const phone = await launchWithEveryRecordType();
 
     await phone.services.privacy.deleteAllData();
     await phone.standStill(60);
@@ -179,7 +179,7 @@ describe('"Delete all my data"', () => {
   });
 
   it('returns the app to a fresh install', async () => {
-    const { services } = await launchWithEverything();
+    const { services } = await launchWithEveryRecordType();
 
     await services.privacy.deleteAllData();
 
@@ -203,7 +203,7 @@ describe('"Delete all my data"', () => {
   });
 
   it('rejects, and keeps the records, when the files cannot be deleted', async () => {
-    const phone = await launchWithEverything();
+    const phone = await launchWithEveryRecordType();
     phone.ports.fileStore.deleteAllFiles = () => Promise.reject(new Error('Set to fail.'));
 
     await expect(phone.services.privacy.deleteAllData()).rejects.toThrow();

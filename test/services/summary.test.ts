@@ -1,11 +1,10 @@
 import { getElapsedMs } from '../../src/domain/walkState';
 import { ROUTES, WALKS } from '../../src/storage/collections';
 import { createPlace } from '../builders';
-import { launchPhone } from '../TestPhone';
+import { launchPhone, startWalkTo } from '../TestPhone';
 
 async function finishWalk(distanceM = 300) {
-  const phone = await launchPhone();
-  await phone.services.starter.startWalkTo(createPlace('Library', 2000));
+  const phone = await startWalkTo(createPlace('Library', 2000));
   await phone.walkTo(distanceM);
   phone.services.monitor.dispatch({ type: 'finish_requested' });
   return phone;
@@ -82,10 +81,29 @@ describe('the summary', () => {
 });
 
 describe('Save', () => {
-  it('stores one route with its trimmed name, on a double tap too', async () => {
+  it('trims the name', async () => {
     const phone = await finishWalk();
 
-    await Promise.all([0, 1].map(() => phone.services.routes.saveCurrentWalk('  Park ')));
+    await phone.services.routes.saveCurrentWalk('  Park ');
+
+    expect(await phone.readStored(ROUTES)).toMatchObject([{ name: 'Park' }]);
+  });
+
+  it('accepts the name of another route', async () => {
+    const { phone, routes } = await saveRoute();
+    await phone.services.starter.startFreeWalk();
+    await phone.walkTo(400);
+    phone.services.monitor.dispatch({ type: 'finish_requested' });
+
+    await routes.saveCurrentWalk('Park');
+
+    expect(await phone.readStored(ROUTES)).toMatchObject([{ name: 'Park' }, { name: 'Park' }]);
+  });
+
+  it('stores one route on a double tap', async () => {
+    const phone = await finishWalk();
+
+    await Promise.all([0, 1].map(() => phone.services.routes.saveCurrentWalk('Park')));
 
     expect(await phone.readStored(ROUTES)).toMatchObject([{ name: 'Park' }]);
   });

@@ -80,7 +80,7 @@ describe('repeated timeouts', () => {
     ['"I\'m okay"', ({ monitor }) => monitor.dispatch({ type: 'ok_confirmed' })],
     ['a call that she starts', ({ monitor }) => monitor.callContact()],
     ['opening the 112 sheet', ({ emergency }) => emergency.openSheet()],
-  ])('return to the usual pace after %s', async (_response, respond) => {
+  ])('end their backoff on %s', async (_response, respond) => {
     const phone = await startWalk();
     await phone.wait(360);
 

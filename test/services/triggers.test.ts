@@ -1,14 +1,8 @@
 import { getSignalState } from '../../src/domain/triggers';
 import { createPlace, createPoint } from '../builders';
-import { launchPhone, startCheckIn, startWalk } from '../TestPhone';
+import { launchPhone, startCheckIn, startWalk, startWalkTo } from '../TestPhone';
 
 const FAR_DESTINATION = createPlace('Library', 1000);
-
-async function startWalkTo(destination, options = {}) {
-  const phone = await launchPhone(options);
-  await phone.services.starter.startWalkTo(destination);
-  return phone;
-}
 
 function getOpenReason(phone) {
   const { countdown, lastCheckIn } = phone.getWalk();
@@ -21,7 +15,7 @@ describe.each([
   ['ios', 'standard', 120, 180],
   ['ios', 'relaxed', 240, 360],
 ])('on %s at %s sensitivity', (platform, sensitivity, stationaryS, progressS) => {
-  async function start(destination?) {
+  async function startConfiguredWalk(destination?) {
     const phone = await (destination
       ? startWalkTo(destination, { platform })
       : startWalk({ platform }));
@@ -30,7 +24,7 @@ describe.each([
   }
 
   it(`prompts after ${stationaryS} s of standing still`, async () => {
-    const phone = await start();
+    const phone = await startConfiguredWalk();
 
     await phone.standStill(stationaryS - 1);
     expect(getOpenReason(phone)).toBeNull();
@@ -39,7 +33,7 @@ describe.each([
   });
 
   it(`prompts after ${progressS} s of walking away from the destination`, async () => {
-    const phone = await start(FAR_DESTINATION);
+    const phone = await startConfiguredWalk(FAR_DESTINATION);
 
     await phone.move(progressS - 1, -1.4);
     expect(getOpenReason(phone)).toBeNull();
@@ -48,7 +42,7 @@ describe.each([
   });
 
   it('prompts after 90 s when no fix ever arrives', async () => {
-    const phone = await start();
+    const phone = await startConfiguredWalk();
 
     await phone.wait(89);
     expect(getOpenReason(phone)).toBeNull();
@@ -57,7 +51,7 @@ describe.each([
   });
 
   it('never prompts during a steady walk to the destination', async () => {
-    const phone = await start(FAR_DESTINATION);
+    const phone = await startConfiguredWalk(FAR_DESTINATION);
 
     await phone.walkTo(1000);
 
@@ -257,7 +251,7 @@ describe('arrival', () => {
 });
 
 describe.each([-3_600_000, 3_600_000])('when the clock changes by %i ms', offsetMs => {
-  it('prompts and calls at the usual times', async () => {
+  it('prompts and calls at the same monotonic times', async () => {
     const phone = await startWalk();
     await phone.standStill(60);
 

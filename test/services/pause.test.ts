@@ -1,6 +1,6 @@
 import { WALKS } from '../../src/storage/collections';
 import { createPlace } from '../builders';
-import { launchPhone, startWalk } from '../TestPhone';
+import { startWalk, startWalkTo } from '../TestPhone';
 
 function pauseWalk(phone, minutes) {
   phone.services.monitor.dispatch({ type: 'pause_requested', durationMs: minutes * 60_000 });
@@ -60,14 +60,21 @@ describe('a pause', () => {
     ]);
   });
 
-  it('keeps recording, and lets her arrive', async () => {
-    const phone = await launchPhone();
-    await phone.services.starter.startWalkTo(createPlace('Home', 200));
+  it('lets her arrive', async () => {
+    const phone = await startWalkTo(createPlace('Home', 200));
 
     pauseWalk(phone, 20);
     await phone.walkTo(200);
 
     expect(phone.getWalk().ending.cause).toBe('arrival');
+  });
+
+  it('keeps recording her path', async () => {
+    const phone = await startWalk();
+
+    pauseWalk(phone, 20);
+    await phone.walkTo(200);
+
     expect(phone.getWalk().track.path.distanceM).toBeGreaterThan(150);
   });
 
@@ -79,57 +86,5 @@ describe('a pause', () => {
     await phone.wait(1);
 
     expect(phone.getWalk().pauseEndsAtMs).toBeNull();
-  });
-});
-
-describe('a practice check-in', () => {
-  it('sounds the alarm for 30 s', async () => {
-    const phone = await launchPhone();
-
-    phone.services.practice.start();
-    await phone.wait(29);
-    expect(phone.ports.alarmPlayer.mode).toBe('sound');
-    await phone.wait(1);
-    expect(phone.ports.alarmPlayer.mode).toBe('off');
-  });
-
-  it.each(['ok', 'contact', 'timeout'])('calls nobody and records nothing (%s)', async result => {
-    const phone = await launchPhone();
-    const expectedEntries = new Map(phone.ports.keyValueStore.entries);
-
-    phone.services.practice.start();
-    if (result !== 'timeout') phone.services.practice.end(result);
-    await phone.wait(60);
-
-    expect(phone.services.practice.store.getState()).toEqual({ expiresAtMs: null, result });
-    expect(phone.ports.dialer.events).toEqual([]);
-    expect(phone.ports.keyValueStore.entries).toEqual(expectedEntries);
-  });
-
-  it('ends when she leaves the app', async () => {
-    const { services, ports } = await launchPhone();
-    services.practice.start();
-
-    ports.deviceStatus.setForeground(false);
-
-    expect([ports.alarmPlayer.mode, ports.clock.timerCount]).toEqual(['off', 0]);
-  });
-
-  it('cannot start during a walk', async () => {
-    const { services } = await startWalk();
-
-    services.practice.start();
-
-    expect(services.practice.store.getState().expiresAtMs).toBeNull();
-  });
-
-  it('cannot silence a real prompt', async () => {
-    const phone = await startWalk();
-    await phone.wait(90);
-
-    phone.services.practice.end(null);
-    phone.ports.deviceStatus.setForeground(false);
-
-    expect(phone.ports.alarmPlayer.mode).toBe('sound');
   });
 });
