@@ -23,8 +23,11 @@ export function describeTimeout(
   isWaitingForCallEnd: boolean,
 ): string {
   if (contactName === null) return t('checkIn.timeout.noContact');
-  const key = isWaitingForCallEnd ? 'waitingForCallEnd' : capability;
-  return t(`checkIn.timeout.${key}`, { name: contactName });
+  const consequence = t(`checkIn.timeout.${capability}`, { name: contactName });
+  if (!isWaitingForCallEnd) return consequence;
+  return capability === 'automatic'
+    ? t('checkIn.timeout.waitingForCallEnd', { name: contactName })
+    : `${t('checkIn.timeout.waitingWithoutCall')} ${consequence}`;
 }
 
 export function describeEscalation(

@@ -18,8 +18,10 @@ export const SAFETY_TEXT = {
     title: 'Are you okay?',
     confirmOk: "I'm okay",
     callContact: 'Call my contact',
-    seconds: 'seconds',
-    secondsLeft: '{{seconds}} seconds left',
+    seconds_one: 'second',
+    seconds_other: 'seconds',
+    secondsLeft_one: '{{count}} second left',
+    secondsLeft_other: '{{count}} seconds left',
     reason: {
       stationary: "You haven't moved for {{minutes}} minutes",
       not_approaching: "You haven't got closer for {{minutes}} minutes",
@@ -31,6 +33,7 @@ export const SAFETY_TEXT = {
       unavailable:
         "If you don't answer, an alarm sounds. Airplane mode stops the call to {{name}}.",
       waitingForCallEnd: "You're on a call. We'll wait for it to end before calling {{name}}.",
+      waitingWithoutCall: "You're on a call. We'll wait for it to end.",
       noContact: "If you don't answer, nobody is called. An alarm sounds and the 112 button opens.",
     },
   },

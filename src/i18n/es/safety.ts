@@ -18,8 +18,10 @@ export const SAFETY_TEXT = {
     title: '¿Estás bien?',
     confirmOk: 'Estoy bien',
     callContact: 'Llamar a mi contacto',
-    seconds: 'segundos',
-    secondsLeft: 'Quedan {{seconds}} segundos',
+    seconds_one: 'segundo',
+    seconds_other: 'segundos',
+    secondsLeft_one: 'Queda {{count}} segundo',
+    secondsLeft_other: 'Quedan {{count}} segundos',
     reason: {
       stationary: 'Llevas {{minutes}} minutos sin moverte',
       not_approaching: 'Llevas {{minutes}} minutos sin acercarte',
@@ -31,6 +33,7 @@ export const SAFETY_TEXT = {
         'Si no respondes, sonará una alarma. Para llamar a {{name}} tendrás que tocar la pantalla.',
       unavailable: 'Si no respondes, sonará una alarma. El modo avión impide llamar a {{name}}.',
       waitingForCallEnd: 'Estás en una llamada. Esperaremos a que termine para llamar a {{name}}.',
+      waitingWithoutCall: 'Estás en una llamada. Esperaremos a que termine.',
       noContact:
         'Si no respondes, no se llamará a nadie. Sonará una alarma y se abrirá el botón del 112.',
     },

@@ -45,7 +45,7 @@ export function CheckInPrompt({
     isWaitingForCallEnd,
   );
   const announcement = `${t('checkIn.title')} ${reason}. ${consequence}`;
-  const countdownLabel = t('checkIn.secondsLeft', { seconds: remainingSeconds });
+  const countdownLabel = t('checkIn.secondsLeft', { count: remainingSeconds });
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
   useEffect(() => {
     if (ANNOUNCED_SECONDS.includes(remainingSeconds))
@@ -76,7 +76,7 @@ export function CheckInPrompt({
             <AppText variant={isShort ? 'readout' : 'numeral'}>{remainingSeconds}</AppText>
             {!hasLargeText && (
               <AppText variant="detail" color="textSecondary">
-                {t('checkIn.seconds')}
+                {t('checkIn.seconds', { count: remainingSeconds })}
               </AppText>
             )}
           </ProgressRing>
