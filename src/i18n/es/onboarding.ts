@@ -28,7 +28,7 @@ export const ONBOARDING_TEXT = {
         action: 'Permitir siempre',
       },
       notifications: {
-        title: 'Ve los avisos con el móvil bloqueado',
+        title: 'Recibe los avisos con el móvil bloqueado',
         message: '«¿Estás bien?» llega como una notificación que puedes responder sin desbloquear.',
         action: 'Permitir las notificaciones',
       },

@@ -90,7 +90,7 @@ export const SETTINGS_TEXT = {
   practice: {
     title: 'Practicar un aviso',
     badge: 'Práctica: no se llama a nadie',
-    message: 'Ve y oye el aviso real. Suena fuerte, no llama a nadie y no registra nada.',
+    message: 'Mira y escucha el aviso real. Suena fuerte, no llama a nadie y no registra nada.',
     start: 'Empezar la práctica',
     result: {
       ok: 'Eso es. En un trayecto real seguirías tu camino.',

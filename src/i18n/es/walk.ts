@@ -6,9 +6,9 @@ export const WALK_TEXT = {
     checkInsPaused: 'Avisos en pausa',
     resumesIn: 'Vuelven en {{time}}',
     protection: {
-      automatic: 'Llama a {{name}} si no respondes',
+      automatic: 'Llamamos a {{name}} si no respondes',
       tap_required: 'Llamar a {{name}} requiere un toque',
-      unavailable: 'Ahora no puede llamar a {{name}}',
+      unavailable: 'Ahora no podemos llamar a {{name}}',
       noContact: 'Solo alarma, nadie a quien llamar',
     },
     settingsHint: 'Abre los ajustes',
