@@ -1,4 +1,4 @@
-// Starts a walk from a button. A blocked start is explained by WalkBlockerBanner.
+// Starts a walk from a button. A blocked start is explained by StartBanners or SetupBanners.
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { StartResult, WalkStarter } from '../services/WalkStarter';

@@ -1,12 +1,12 @@
 // Starts a walk to her saved home in one tap.
-import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import HouseIcon from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
+import { AlreadyThereBanner } from '../../components/banners/AlreadyThereBanner';
 import { IconBadge } from '../../components/IconBadge';
-import { InlineBanner } from '../../components/InlineBanner';
 import { ListRow } from '../../components/ListRow';
 import { getDistanceM } from '../../domain/geometry';
 import { splitPlaceLabel } from '../../domain/place';
+import { isAlreadyAtDestination } from '../../domain/progress';
 import type { Place } from '../../domain/records';
 import { formatDistance } from '../../helpers/format';
 import { useLastFix } from '../../hooks/useLastFix';
@@ -22,16 +22,10 @@ export function WalkHomeRow({ homePlace }: WalkHomeRowProps) {
   const language = useLanguage();
   const lastFix = useLastFix();
   const { startWalk, isBlocked, isAlreadyThere, clearResult } = useStartWalk();
-  if (isAlreadyThere) {
-    return (
-      <InlineBanner
-        tone="accent"
-        icon={CircleCheckIcon}
-        message={t('walk.alreadyThere')}
-        onDismiss={clearResult}
-      />
-    );
-  }
+  // Home stays mounted for days, so the banner gives way to the row once she has left.
+  const isAtHome =
+    lastFix && isAlreadyAtDestination({ destination: homePlace, guide: null }, lastFix);
+  if (isAlreadyThere && isAtHome) return <AlreadyThereBanner onDismiss={clearResult} />;
 
   const detail = lastFix
     ? t('home.homeDistance', {
