@@ -73,6 +73,15 @@ export class ProfileService {
     this.updateSettings({ recentPlaces: recentPlaces.filter(other => !isSamePlace(other, place)) });
   }
 
+  /** Also removes the recent place with home's label, which the search list hides behind home. */
+  removeHomePlace(): void {
+    const { homePlace, recentPlaces } = this.getSettings();
+    this.updateSettings({
+      homePlace: null,
+      recentPlaces: recentPlaces.filter(({ label }) => label !== homePlace?.label),
+    });
+  }
+
   /** `fields` come from parseContactForm. Rejects, and changes nothing, when the write fails. */
   async saveContact(fields: Omit<EmergencyContact, 'id' | 'createdAt'>): Promise<void> {
     if (!this.isLoaded) await this.load();

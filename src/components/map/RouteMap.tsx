@@ -17,6 +17,8 @@ interface RouteMapProps extends Partial<
   Pick<MapSurfaceProps, 'path' | 'guide' | 'position' | 'destination' | 'onDestinationMove'>
 > {
   focusPoints: GeoPoint[];
+  /** A change of this value undoes her pan, so that the new `focusPoints` come into view. */
+  focusKey?: object;
   /** The height of the controls over the top of the map. */
   topInset: number;
 }
@@ -28,6 +30,7 @@ export function RouteMap({
   destination = null,
   onDestinationMove,
   focusPoints,
+  focusKey,
   topInset,
 }: RouteMapProps) {
   const { t } = useTranslation();
@@ -35,6 +38,12 @@ export function RouteMap({
   const { MapSurface } = useServices().surfaces;
   const [isMapReady, setIsMapReady] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
+  const [previousFocusKey, setPreviousFocusKey] = useState(focusKey);
+  if (focusKey !== previousFocusKey) {
+    setPreviousFocusKey(focusKey);
+    setIsFollowing(true);
+  }
+
   const insets = useMemo(() => ({ top: topInset, bottom: RADIUS.sheet }), [topInset]);
   const routeProps = {
     path,

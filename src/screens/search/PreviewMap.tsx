@@ -34,6 +34,7 @@ export function PreviewMap({ selection, onSelectionChange, topInset }: PreviewMa
       destination={selection?.destination}
       onDestinationMove={selection ? handleDestinationMove : undefined}
       focusPoints={focusPoints}
+      focusKey={selection?.place}
       topInset={topInset}
     />
   );

@@ -21,7 +21,7 @@ export function SearchResults({ selectedPlace, onSelect }: SearchResultsProps) {
   const savedPlaces = isIdle ? listSavedPlaces(homePlace, recentPlaces) : savedMatches;
 
   function handleRemove({ place, source }: SavedPlace) {
-    if (source === 'home') profile.updateSettings({ homePlace: null });
+    if (source === 'home') profile.removeHomePlace();
     else profile.removeRecentPlace(place);
   }
 
