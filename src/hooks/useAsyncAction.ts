@@ -18,5 +18,10 @@ export function useAsyncAction() {
     isRunningRef.current = false;
   }
 
-  return { run, isRunning: status === 'running', hasFailed: status === 'failed' };
+  return {
+    run,
+    isRunning: status === 'running',
+    hasFailed: status === 'failed',
+    clearFailure: () => setStatus('idle'),
+  };
 }

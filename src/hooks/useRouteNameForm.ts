@@ -7,7 +7,7 @@ import { useAsyncAction } from './useAsyncAction';
 export function useRouteNameForm(initialName: string, saveName: (name: string) => Promise<void>) {
   const [value, setValue] = useState(initialName);
   const [error, setError] = useState<NameError | null>(null);
-  const { run, hasFailed } = useAsyncAction();
+  const { run, hasFailed, clearFailure } = useAsyncAction();
 
   function handleChangeText(text: string) {
     setValue(text);
@@ -20,9 +20,15 @@ export function useRouteNameForm(initialName: string, saveName: (name: string) =
     else setError(result.error);
   }
 
+  function reset() {
+    handleChangeText(initialName);
+    clearFailure();
+  }
+
   return {
     fieldProps: { value, error, onChangeText: handleChangeText },
     submit,
+    reset,
     hasSaveFailed: hasFailed,
   };
 }

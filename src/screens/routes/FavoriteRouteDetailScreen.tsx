@@ -16,6 +16,7 @@ import { InlineBanner } from '../../components/InlineBanner';
 import { MapLayout } from '../../components/map/MapLayout';
 import { RouteMap } from '../../components/map/RouteMap';
 import { RouteNameField } from '../../components/RouteNameField';
+import { TapGuard } from '../../components/TapGuard';
 import { useServices } from '../../context/ServicesContext';
 import { formatDate } from '../../helpers/format';
 import { useBackPress } from '../../hooks/useBackPress';
@@ -44,6 +45,11 @@ export function FavoriteRouteDetailScreen({
   const handleCancel = () => setMode('view');
   useBackPress(mode === 'rename', handleCancel);
 
+  function handleRenamePress() {
+    nameForm.reset();
+    setMode('rename');
+  }
+
   async function handleDelete() {
     await routes.deleteRoute(summary);
     navigation.goBack();
@@ -68,73 +74,76 @@ export function FavoriteRouteDetailScreen({
     />
   );
 
+  // Repeat takes the position of Cancel and Save, and a double tap would start a walk.
   return (
-    <MapLayout
-      renderMap={topInset => (
-        <RouteMap
-          path={path}
-          destination={path[path.length - 1]}
-          focusPoints={path}
-          topInset={topInset}
-        />
-      )}
-      header={<HeaderBar leading={<GoBackButton variant="floating" />} />}
-      footer={mode === 'rename' ? renameButtons : repeatButton}
-      sheet={
-        mode === 'delete' && (
-          <ConfirmSheet
-            title={t('routes.deleteTitle')}
-            message={t('routes.deleteMessage', { name: summary.name })}
-            confirmLabel={t('common.delete')}
-            onConfirm={handleDelete}
-            onCancel={handleCancel}
+    <TapGuard contentKey={mode === 'rename'}>
+      <MapLayout
+        renderMap={topInset => (
+          <RouteMap
+            path={path}
+            destination={path[path.length - 1]}
+            focusPoints={path}
+            topInset={topInset}
           />
-        )
-      }
-    >
-      {mode === 'rename' ? (
-        <>
-          <RouteNameField {...nameForm.fieldProps} />
-          {nameForm.hasSaveFailed && (
-            <InlineBanner tone="danger" message={t('storage.saveFailed')} />
-          )}
-        </>
-      ) : (
-        <>
-          <View>
-            <AppText variant="sheetTitle" role="heading">
-              {summary.name}
-            </AppText>
-            <AppText>{describeRouteLength(t, summary, language)}</AppText>
-            <AppText variant="detail" color="textSecondary">
-              {history}
-            </AppText>
-          </View>
-          {hasFailed && (
-            <InlineBanner
-              message={t('routes.readFailed')}
-              action={{ label: t('common.retry'), onPress: retry }}
+        )}
+        header={<HeaderBar leading={<GoBackButton variant="floating" />} />}
+        footer={mode === 'rename' ? renameButtons : repeatButton}
+        sheet={
+          mode === 'delete' && (
+            <ConfirmSheet
+              title={t('routes.deleteTitle')}
+              message={t('routes.deleteMessage', { name: summary.name })}
+              confirmLabel={t('common.delete')}
+              onConfirm={handleDelete}
+              onCancel={handleCancel}
             />
-          )}
-          <StartBanners isAlreadyThere={isAlreadyThere} />
-          <ButtonRow>
-            <ActionButton
-              variant="secondary"
-              size="compact"
-              icon={PencilIcon}
-              label={t('routes.rename')}
-              onPress={() => setMode('rename')}
-            />
-            <ActionButton
-              variant="destructive"
-              size="compact"
-              icon={TrashIcon}
-              label={t('common.delete')}
-              onPress={() => setMode('delete')}
-            />
-          </ButtonRow>
-        </>
-      )}
-    </MapLayout>
+          )
+        }
+      >
+        {mode === 'rename' ? (
+          <>
+            <RouteNameField {...nameForm.fieldProps} />
+            {nameForm.hasSaveFailed && (
+              <InlineBanner tone="danger" message={t('storage.saveFailed')} />
+            )}
+          </>
+        ) : (
+          <>
+            <View>
+              <AppText variant="sheetTitle" role="heading">
+                {summary.name}
+              </AppText>
+              <AppText>{describeRouteLength(t, summary, language)}</AppText>
+              <AppText variant="detail" color="textSecondary">
+                {history}
+              </AppText>
+            </View>
+            {hasFailed && (
+              <InlineBanner
+                message={t('routes.readFailed')}
+                action={{ label: t('common.retry'), onPress: retry }}
+              />
+            )}
+            <StartBanners isAlreadyThere={isAlreadyThere} />
+            <ButtonRow>
+              <ActionButton
+                variant="secondary"
+                size="compact"
+                icon={PencilIcon}
+                label={t('routes.rename')}
+                onPress={handleRenamePress}
+              />
+              <ActionButton
+                variant="destructive"
+                size="compact"
+                icon={TrashIcon}
+                label={t('common.delete')}
+                onPress={() => setMode('delete')}
+              />
+            </ButtonRow>
+          </>
+        )}
+      </MapLayout>
+    </TapGuard>
   );
 }
