@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { StorageBanners } from '../../components/banners/StorageBanners';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconBadge } from '../../components/IconBadge';
 import { InlineBanner } from '../../components/InlineBanner';
@@ -48,6 +49,7 @@ export function MediaPage({ record, header, secondaryButton, sheet }: MediaPageP
       {shareResult !== 'closed' && (
         <InlineBanner tone="danger" message={t(`media.failure.${shareResult}`)} />
       )}
+      <StorageBanners />
       <ButtonRow>
         {secondaryButton}
         <ActionButton icon={Share2Icon} label={t('media.share')} onPress={handleShare} />

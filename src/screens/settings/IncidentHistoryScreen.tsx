@@ -4,6 +4,7 @@ import PhoneOffIcon from 'lucide-react-native/icons/phone-off';
 import PhoneOutgoingIcon from 'lucide-react-native/icons/phone-outgoing';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { IconBadge } from '../../components/IconBadge';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
@@ -25,7 +26,12 @@ const RESULT_BADGES = {
 
 export function IncidentHistoryScreen() {
   const { t } = useTranslation();
-  const { incidents } = useServices();
+  const { incidents, calls } = useServices();
+  // A check-in or 112 can add an incident while this screen is open. A new key reloads the list.
+  const listKey = useStore(
+    calls.store,
+    ({ lastIncident }) => `${lastIncident?.id} ${lastIncident?.result}`,
+  );
   const language = useLanguage();
 
   function renderIncident(incident: Incident) {
@@ -48,6 +54,7 @@ export function IncidentHistoryScreen() {
   return (
     <ScreenLayout header={<TitleHeader title={t('history.title')} />} isScrollable={false}>
       <StoredList
+        key={listKey}
         list={incidents}
         renderItem={renderIncident}
         emptyState={
