@@ -24,14 +24,14 @@ export function ConfirmSheet({
   onCancel,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const { run, hasFailed } = useAsyncAction();
+  const { runAction, hasFailed } = useAsyncAction();
   return (
     <ModalSheet title={title} message={message} onClose={onCancel}>
       {hasFailed && <InlineBanner tone="danger" message={t('storage.deleteFailed')} />}
       <ActionButton
         variant="destructive"
         label={confirmLabel}
-        onPress={() => run(async () => onConfirm())}
+        onPress={() => runAction(async () => onConfirm())}
       />
       <ActionButton
         variant="secondary"

@@ -43,7 +43,7 @@ export function ContactFormLayout({
     useContactForm(onSaved);
   const phoneInputRef = useRef<TextInput>(null);
   const [initialContact] = useState(() => profile.getContact());
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   // On a short screen the introduction gives its room to the error messages.
   const { hasLargeText, isShort } = useWindowTraits();
@@ -52,17 +52,17 @@ export function ContactFormLayout({
   usePreventRemove(isEdited, ({ data }) => {
     const isSavedOrDeleted = profile.getContact() !== initialContact;
     if (isSavedOrDeleted) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    else setPendingAction(data.action);
   });
 
-  const discardSheet = heldAction && (
+  const discardSheet = pendingAction && (
     <ConfirmSheet
       title={t('common.discardTitle')}
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
-      onConfirm={() => navigation.dispatch(heldAction)}
-      onCancel={() => setHeldAction(null)}
+      onConfirm={() => navigation.dispatch(pendingAction)}
+      onCancel={() => setPendingAction(null)}
     />
   );
   const footer = (

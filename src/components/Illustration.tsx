@@ -38,7 +38,6 @@ export function Illustration({ icon, caption, size = 'small' }: IllustrationProp
         width="100%"
         height="100%"
         viewBox={Object.values(VIEW_BOX).join(' ')}
-
         style={StyleSheet.absoluteFill}
       >
         <StreetPattern />

@@ -4,12 +4,12 @@ import {
   validatePhoneNumberLength,
   type PhoneNumber,
 } from 'libphonenumber-js/max';
+import { EMERGENCY_NUMBER } from './emergencyNumber';
 import { countCharacters, parseName, removeInvisibleCharacters, type NameError } from './text';
 import { MAX_CONTACT_NAME_LENGTH } from './thresholds';
 
 const DEFAULT_COUNTRY = 'ES';
 const DEFAULT_CALLING_CODE = '34';
-const EMERGENCY_NUMBER = '112';
 /** Spain's service numbers, such as 016, 091 and 116111. No subscriber number starts with 0 or 1. */
 const SHORT_CODE = /^[01]\d{2,5}$/;
 

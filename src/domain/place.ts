@@ -2,11 +2,18 @@
 import { getDistanceM } from './geometry';
 import type { Place } from './records';
 import { ARRIVAL_RADIUS_M, MAX_RECENT_PLACE_COUNT } from './thresholds';
+import type { WalkPlan } from './walkState';
 
 /** Splits `label` at its first comma. `locality` is empty when there is none. */
 export function splitPlaceLabel(label: string): { title: string; locality: string } {
   const [title = '', ...localityParts] = label.split(',');
   return { title: title.trim(), locality: localityParts.join(',').trim() };
+}
+
+/** A repeated route keeps its whole name, where a comma does not start a locality. */
+export function getDestinationTitle({ destination, guide }: WalkPlan): string | null {
+  if (!destination) return null;
+  return guide ? destination.label : splitPlaceLabel(destination.label).title;
 }
 
 export function isSamePlace(left: Place, right: Place): boolean {

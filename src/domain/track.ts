@@ -12,7 +12,7 @@ import {
 import { EMPTY_PATH, extendPath, type WalkedPath } from './walkedPath';
 
 export interface Track {
-  /** The last usable fix that sampling kept. Inaccurate ones never take a usable fix's turn. */
+  /** The last usable fix that sampling kept. An inaccurate fix never delays the next one. */
   lastSample: Fix | null;
   /** The position to draw: the newest fix that is accepted, or too inaccurate to be filtered. */
   displayFix: Fix | null;

@@ -29,11 +29,12 @@ export function formatElapsedTime(durationMs: number): string {
 
 /** Returns `40 s`, `17 min` or `1 h 5 min`. */
 export function formatRoundedDuration(durationMs: number): string {
-  const withUnit = (value: number, unit: string) => `${value}${NO_BREAK_SPACE}${unit}`;
-  if (durationMs < MINUTE_MS) return withUnit(Math.max(0, Math.floor(durationMs / SECOND_MS)), 's');
+  const formatWithUnit = (value: number, unit: string) => `${value}${NO_BREAK_SPACE}${unit}`;
+  if (durationMs < MINUTE_MS)
+    return formatWithUnit(Math.max(0, Math.floor(durationMs / SECOND_MS)), 's');
   const minutes = Math.round(durationMs / MINUTE_MS);
-  if (minutes < 60) return withUnit(minutes, 'min');
-  return `${withUnit(Math.floor(minutes / 60), 'h')} ${withUnit(minutes % 60, 'min')}`;
+  if (minutes < 60) return formatWithUnit(minutes, 'min');
+  return `${formatWithUnit(Math.floor(minutes / 60), 'h')} ${formatWithUnit(minutes % 60, 'min')}`;
 }
 
 /** Returns the 24-hour local time, such as `23:05`. */

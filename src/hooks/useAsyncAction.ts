@@ -5,7 +5,7 @@ export function useAsyncAction() {
   const isRunningRef = useRef(false);
   const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
 
-  async function run(action: () => Promise<unknown>): Promise<void> {
+  async function runAction(action: () => Promise<unknown>): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setStatus('running');
@@ -19,7 +19,7 @@ export function useAsyncAction() {
   }
 
   return {
-    run,
+    runAction,
     isRunning: status === 'running',
     hasFailed: status === 'failed',
     clearFailure: () => setStatus('idle'),

@@ -22,7 +22,7 @@ export function useContactForm(onSaved: () => void) {
   });
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState<ContactFormErrors>({});
-  const { run, hasFailed } = useAsyncAction();
+  const { runAction, hasFailed } = useAsyncAction();
 
   function getFieldProps(field: keyof ContactForm) {
     return {
@@ -37,7 +37,7 @@ export function useContactForm(onSaved: () => void) {
   function submit() {
     const result = parseContactForm(values);
     if (!result.isValid) return setErrors(result.errors);
-    void run(async () => {
+    void runAction(async () => {
       await profile.saveContact(result.fields);
       onSaved();
     });

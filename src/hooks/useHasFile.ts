@@ -9,7 +9,9 @@ export function useHasFile(record: MediaRecord) {
   const [hasFile, setHasFile] = useState(true);
 
   useEffect(() => {
-    void media.hasFile(record).then(isPresent => isPresent || setHasFile(false));
+    void media.hasFile(record).then(isPresent => {
+      if (!isPresent) setHasFile(false);
+    });
   }, [media, record]);
 
   return { hasFile, handleFileError: () => setHasFile(false) };

@@ -1,13 +1,13 @@
 // The monotonic time, updated each second while the app is in the foreground.
 import { useEffect, useReducer } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 import { SECOND_MS } from '../domain/thresholds';
 import type { Unsubscribe } from '../ports/Clock';
+import { useIsInForeground } from './useIsInForeground';
 
 export function useNowMs(): number {
-  const { clock, phoneSetup } = useServices();
-  const isInForeground = useStore(phoneSetup.store, setup => setup.isInForeground);
+  const { clock } = useServices();
+  const isInForeground = useIsInForeground();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
 
   useEffect(() => {

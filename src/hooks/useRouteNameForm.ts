@@ -7,7 +7,7 @@ import { useAsyncAction } from './useAsyncAction';
 export function useRouteNameForm(initialName: string, saveName: (name: string) => Promise<void>) {
   const [value, setValue] = useState(initialName);
   const [error, setError] = useState<NameError | null>(null);
-  const { run, hasFailed, clearFailure } = useAsyncAction();
+  const { runAction, hasFailed, clearFailure } = useAsyncAction();
 
   function handleChangeText(text: string) {
     setValue(text);
@@ -16,7 +16,7 @@ export function useRouteNameForm(initialName: string, saveName: (name: string) =
 
   function submit() {
     const result = parseName(value, MAX_ROUTE_NAME_LENGTH);
-    if (result.isValid) void run(() => saveName(result.name));
+    if (result.isValid) void runAction(() => saveName(result.name));
     else setError(result.error);
   }
 

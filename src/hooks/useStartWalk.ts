@@ -8,7 +8,7 @@ import { usePhoneSetup } from './usePhoneSetup';
 export function useStartWalk() {
   const { starter } = useServices();
   const { walkBlocker } = usePhoneSetup();
-  const { run } = useAsyncAction();
+  const { runAction } = useAsyncAction();
   const [result, setResult] = useState<StartResult | null>(null);
 
   return {
@@ -16,6 +16,6 @@ export function useStartWalk() {
     isAlreadyThere: result === 'already_there',
     clearResult: () => setResult(null),
     startWalk: (start: (starter: WalkStarter) => Promise<StartResult>) =>
-      run(async () => setResult(await start(starter))),
+      runAction(async () => setResult(await start(starter))),
   };
 }

@@ -7,3 +7,8 @@ import type { WalkState } from '../domain/walkState';
 export function useWalk<T>(select: (walk: WalkState) => T): T | null {
   return useStore(useServices().monitor.store, ({ walk }) => walk && select(walk));
 }
+
+/** Returns true from Start until the walk's summary is closed. */
+export function useHasWalk(): boolean {
+  return useStore(useServices().monitor.store, ({ walk }) => walk !== null);
+}

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSettings } from '../hooks/useProfile';
-import { useWalk } from '../hooks/useWalk';
+import { useHasWalk } from '../hooks/useWalk';
 import { CameraScreen } from '../screens/media/CameraScreen';
 import { MediaGalleryScreen } from '../screens/media/MediaGalleryScreen';
 import { MediaViewerScreen } from '../screens/media/MediaViewerScreen';
@@ -27,7 +27,7 @@ const Stack = createNativeStackNavigator<RootStackRoutes>();
 export function RootNavigator() {
   const { scheme, palette } = useAppearance();
   const { onboarded } = useSettings();
-  const hasWalk = useWalk(walk => walk.id) !== null;
+  const hasWalk = useHasWalk();
   const isOnboarding = !onboarded && !hasWalk;
   const theme = {
     ...DefaultTheme,

@@ -1,6 +1,7 @@
 // Makes the calls and logs each as an Incident. No call waits on storage, a fix or the network.
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand/vanilla';
+import { EMERGENCY_NUMBER } from '../domain/emergencyNumber';
 import type { CallFailureReason, CallReport, Incident } from '../domain/records';
 import { isWalkRunning } from '../domain/walkState';
 import { toIsoTime } from '../helpers/isoTime';
@@ -11,8 +12,6 @@ import type { AlarmService } from './AlarmService';
 import type { LocationService } from './LocationService';
 import { readOrDefault } from './readOrDefault';
 import type { WalkStore } from './walkStore';
-
-export const EMERGENCY_NUMBER = '112';
 
 type ReportListener = (report: CallReport) => void;
 

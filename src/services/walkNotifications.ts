@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import { isWaitingForCallEnd } from '../domain/checkIn';
 import { isAlarmAwaitingResponse } from '../domain/escalation';
 import type { CallCapability } from '../domain/phoneSetup';
-
 import type { WalkState } from '../domain/walkState';
 import { describeCheckInReason, describeEscalation, describeTimeout } from '../i18n/checkInText';
 import type { BackgroundTaskText } from '../ports/BackgroundTask';

@@ -3,7 +3,7 @@ import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { EMERGENCY_NUMBER } from '../../services/CallService';
+import { EMERGENCY_NUMBER } from '../../domain/emergencyNumber';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
-import { EMERGENCY_NUMBER } from '../../services/CallService';
+import { EMERGENCY_NUMBER } from '../../domain/emergencyNumber';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';

@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { useWindowTraits } from '../../hooks/useWindowTraits';
 import { ActionButton } from '../ActionButton';
 import { InlineBanner } from '../InlineBanner';
@@ -11,8 +12,8 @@ import { PositionCard } from './PositionCard';
 
 export function EmergencySheet() {
   const { t } = useTranslation();
-  const { emergency, phoneSetup } = useServices();
-  const isInForeground = useStore(phoneSetup.store, setup => setup.isInForeground);
+  const { emergency } = useServices();
+  const isInForeground = useIsInForeground();
   const hasDialerFailed = useStore(emergency.store, sheet => sheet.hasDialerFailed);
   // Large text would push the hold button out of view, so the position follows it there.
   const { hasLargeText } = useWindowTraits();

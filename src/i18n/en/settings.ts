@@ -25,7 +25,7 @@ export const SETTINGS_TEXT = {
     moreProblems_other: '{{count}} more settings affect check-ins',
     review: 'Review',
     itemReady: 'Ready',
-    makerAdvice:
+    manufacturerAdvice:
       "Some phones (Samsung, Xiaomi, Huawei, OnePlus) also close apps to save battery. In Tuvera's app settings, set battery use to unrestricted and allow auto-start. With two SIM cards, choose a default one for calls.",
     iphoneAdvice:
       "On iPhone, a call always needs your tap. Keep the volume up, airplane mode off and Time Sensitive notifications on, and don't swipe Tuvera away during a walk.",

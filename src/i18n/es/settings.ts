@@ -25,7 +25,7 @@ export const SETTINGS_TEXT = {
     moreProblems_other: '{{count}} ajustes más afectan a los avisos',
     review: 'Revisar',
     itemReady: 'Listo',
-    makerAdvice:
+    manufacturerAdvice:
       'Algunos móviles (Samsung, Xiaomi, Huawei, OnePlus) también cierran apps para ahorrar batería. En los ajustes de Tuvera, deja la batería sin restricciones y permite el inicio automático. Si tienes dos SIM, elige una predeterminada para las llamadas.',
     iphoneAdvice:
       'En iPhone, para llamar siempre tienes que tocar la pantalla. Mantén el volumen alto, el modo avión desactivado y las notificaciones urgentes activadas, y no cierres Tuvera durante un trayecto.',

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { useServices } from '../../context/ServicesContext';
+import { EMERGENCY_NUMBER } from '../../domain/emergencyNumber';
 import { useContact } from '../../hooks/useProfile';
 import { useWindowTraits } from '../../hooks/useWindowTraits';
-import { EMERGENCY_NUMBER } from '../../services/CallService';
 import { SPACING } from '../../theme/metrics';
 
 interface AnswerButtonsProps {

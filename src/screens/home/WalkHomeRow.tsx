@@ -22,7 +22,7 @@ export function WalkHomeRow({ homePlace }: WalkHomeRowProps) {
   const language = useLanguage();
   const lastFix = useLastFix();
   const { startWalk, isBlocked, isAlreadyThere, clearResult } = useStartWalk();
-  // Home stays mounted for days, so the banner gives way to the row once she has left.
+  // Home stays mounted for days, so the row replaces the banner once she has left.
   const isAtHome =
     lastFix && isAlreadyAtDestination({ destination: homePlace, guide: null }, lastFix);
   if (isAlreadyThere && isAtHome) return <AlreadyThereBanner onDismiss={clearResult} />;

@@ -36,11 +36,11 @@ export function MediaPage({ record, header, secondaryButton, sheet }: MediaPageP
   const { media } = useServices();
   const language = useLanguage();
   const { hasFile, handleFileError } = useHasFile(record);
-  const { run } = useAsyncAction();
+  const { runAction } = useAsyncAction();
   const [shareResult, setShareResult] = useState<ShareResult>('closed');
   const { fileUri } = media.getItem(record);
 
-  const handleShare = () => run(async () => setShareResult(await media.shareItem(record)));
+  const handleShare = () => runAction(async () => setShareResult(await media.shareItem(record)));
   const footer = (
     <>
       <AppText variant="detail" color="textSecondary" isCentered>

@@ -6,7 +6,6 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +14,7 @@ import { PillSelector } from '../../components/PillSelector';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useServices } from '../../context/ServicesContext';
 import type { MediaKind, MediaRecord } from '../../domain/records';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { useIsCovered } from '../../hooks/useOverlay';
 import type { CameraStatus } from '../../ports/CameraSurface';
 import { SPACING } from '../../theme/metrics';
@@ -38,9 +38,9 @@ interface ViewfinderProps {
 export function Viewfinder({ mode, facing, onModeChange, onFlip, onCapture }: ViewfinderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { surfaces, phoneSetup } = useServices();
+  const { surfaces } = useServices();
   const isFocused = useIsFocused();
-  const isInForeground = useStore(phoneSetup.store, setup => setup.isInForeground);
+  const isInForeground = useIsInForeground();
   const isCovered = useIsCovered();
   const missingPermission = useMissingPermission(mode);
   const { cameraRef, recordingStartedAtMs, isCapturing, failure, handleShutterPress } = useCapture(

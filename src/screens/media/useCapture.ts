@@ -13,7 +13,7 @@ export function useCapture(mode: MediaKind, onCapture: (record: MediaRecord) => 
   const cameraRef = useRef<CameraHandle>(null);
   const recordingStartedAtMs = useStore(media.store, state => state.recordingStartedAtMs);
   const [failure, setFailure] = useState<CaptureFailure | null>(null);
-  const { run, isRunning } = useAsyncAction();
+  const { runAction, isRunning } = useAsyncAction();
 
   // Leaving would unmount the camera before the file is complete, so it ends the recording instead.
   usePreventRemove(recordingStartedAtMs !== null, () => media.stopRecording());
@@ -22,7 +22,7 @@ export function useCapture(mode: MediaKind, onCapture: (record: MediaRecord) => 
     const camera = cameraRef.current;
     if (recordingStartedAtMs !== null) return media.stopRecording();
     if (!camera) return;
-    void run(async () => {
+    void runAction(async () => {
       setFailure(null);
       const result = await (mode === 'photo'
         ? media.capturePhoto(camera)

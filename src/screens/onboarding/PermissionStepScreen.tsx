@@ -30,7 +30,7 @@ export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
   const { phoneSetup } = useServices();
   const { readiness } = usePhoneSetup();
   const { permissionNames, stepCount, openStep } = useOnboardingSteps();
-  const { run } = useAsyncAction();
+  const { runAction } = useAsyncAction();
   const { hasLargeText, isShort } = useWindowTraits();
   const [hasRefused, setHasRefused] = useState(false);
   const name = permissionNames[stepIndex];
@@ -38,7 +38,7 @@ export function PermissionStepScreen({ route }: ScreenProps<'PermissionStep'>) {
 
   const handleContinue = () => openStep(stepIndex + 1);
   const handleAllow = () =>
-    run(async () => {
+    runAction(async () => {
       if ((await phoneSetup.requestPermission(name)) === 'granted') handleContinue();
       else setHasRefused(true);
     });

@@ -1,4 +1,4 @@
-// The lines that describe a favourite route.
+// The length of a favourite route in words, and whether it is a loop.
 import type { TFunction } from 'i18next';
 import type { Language, RouteSummary } from '../../domain/records';
 import { formatDistance } from '../../helpers/format';

@@ -35,7 +35,7 @@ export function PhoneSetupScreen() {
       <InlineBanner
         tone="neutral"
         icon={InfoIcon}
-        message={t(canPlaceCalls ? 'setup.makerAdvice' : 'setup.iphoneAdvice')}
+        message={t(canPlaceCalls ? 'setup.manufacturerAdvice' : 'setup.iphoneAdvice')}
       />
       {readyItemIds.length > 0 && <SectionLabel title={t('setup.itemReady')} />}
       <View>

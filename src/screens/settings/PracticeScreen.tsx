@@ -17,7 +17,7 @@ import { TitleHeader } from '../../components/TitleHeader';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useContact } from '../../hooks/useProfile';
-import { useWalk } from '../../hooks/useWalk';
+import { useHasWalk } from '../../hooks/useWalk';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
 const BRIEFING_SENTENCES = ['meaning', 'listen', 'act'] as const;
@@ -27,7 +27,7 @@ export function PracticeScreen() {
   const { palette } = useAppearance();
   const { practice } = useServices();
   const contact = useContact();
-  const hasWalk = useWalk(walk => walk.id) !== null;
+  const hasWalk = useHasWalk();
   const result = useStore(practice.store, state => state.result);
   useEffect(() => () => practice.end(null), [practice]);
 

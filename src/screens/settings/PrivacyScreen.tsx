@@ -17,7 +17,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { TextField } from '../../components/TextField';
 import { TitleHeader } from '../../components/TitleHeader';
 import { useServices } from '../../context/ServicesContext';
-import { useWalk } from '../../hooks/useWalk';
+import { useHasWalk } from '../../hooks/useWalk';
 import { SPACING } from '../../theme/metrics';
 import { useSearchServerForm } from './useSearchServerForm';
 
@@ -25,7 +25,7 @@ export function PrivacyScreen() {
   const { t } = useTranslation();
   const { privacy, defaultGeocoderUrl } = useServices();
   const serverForm = useSearchServerForm();
-  const hasWalk = useWalk(walk => walk.id) !== null;
+  const hasWalk = useHasWalk();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const sheet = isConfirmingDelete && (

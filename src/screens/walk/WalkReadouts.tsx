@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { isLoop } from '../../domain/guide';
-import { splitPlaceLabel } from '../../domain/place';
+import { getDestinationTitle } from '../../domain/place';
 import { getRemainingDistanceM } from '../../domain/progress';
 import { getElapsedMs, type WalkState } from '../../domain/walkState';
 import {
@@ -30,9 +30,7 @@ function getMainReadout(t: TFunction, walk: WalkState) {
     };
   }
   return {
-    title: guide
-      ? t('walk.repeating', { name: destination.label })
-      : t('walk.toDestination', { name: splitPlaceLabel(destination.label).title }),
+    title: t(guide ? 'walk.repeating' : 'walk.toDestination', { name: getDestinationTitle(walk) }),
     distanceM: getRemainingDistanceM(walk),
     note: t(isLoop(guide) ? 'walk.leftOnRoute' : 'walk.straightLine'),
   };

@@ -19,7 +19,7 @@ import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { RouteNameField } from '../../components/RouteNameField';
 import { useServices } from '../../context/ServicesContext';
 import { canSavePath } from '../../domain/favoriteRoute';
-import { splitPlaceLabel } from '../../domain/place';
+import { getDestinationTitle } from '../../domain/place';
 import { MAX_ROUTE_NAME_LENGTH } from '../../domain/thresholds';
 import { getCompletePoints } from '../../domain/walkedPath';
 import { getElapsedMs, type Ending, type WalkState } from '../../domain/walkState';
@@ -52,9 +52,7 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
   const { path } = walk.track;
   const points = useMemo(() => getCompletePoints(path), [path]);
 
-  const placeName =
-    walk.destination &&
-    (walk.guide ? walk.destination.label : splitPlaceLabel(walk.destination.label).title);
+  const placeName = getDestinationTitle(walk);
   const suggestedName =
     placeName ?? t('summary.defaultName', { date: formatDate(walk.startedAtWallMs, language) });
   const nameForm = useRouteNameForm(
