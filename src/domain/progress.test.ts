@@ -9,6 +9,7 @@ import {
   recordProgress,
 } from './progress';
 import { addFix } from './track';
+import { resetTriggers } from './triggers';
 import { createWalkState } from './walkState';
 
 const BLOCK = createRectangle(300, 200);
@@ -43,6 +44,13 @@ describe('progress', () => {
     const state = applyFixes(PLAN, createFixes([500, 490, 500 - closerM]));
 
     expect(state.lastProgressAtMs).toBe(expectedMs);
+  });
+
+  it('dates from the reset when a late fix was measured before it', () => {
+    const state = applyFixes(PLAN, createFixes([500, 490]));
+    const resetState = resetTriggers({ ...state, updatedAtMs: 60_000 });
+
+    expect(recordProgress(resetState, createFix(20, 460)).lastProgressAtMs).toBe(60_000);
   });
 
   it('is not made by walking back from a detour', () => {
