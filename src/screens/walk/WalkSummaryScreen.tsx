@@ -67,17 +67,22 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
       : `${placeName ?? t('walk.freeWalk')} · ${time}`;
   const checkInCount = walk.lastCheckIn?.number ?? 0;
   const canSave = canSavePath(path);
+  // Rounding up would show the minimum distance beside the message that the walk is under it.
+  const shownDistanceM = canSave ? path.distanceM : Math.floor(path.distanceM / 10) * 10;
   const handleDiscard = () => monitor.closeSummary('discarded');
 
-  // The footer stays above the keyboard, and holds the name unless large text leaves no room.
+  // The footer stays above the keyboard, and with large text has room for Save alone.
   const { hasLargeText } = useWindowTraits();
   const nameField = <RouteNameField {...nameForm.fieldProps} />;
+  const discardButton = (
+    <ActionButton variant="secondary" label={t('common.discard')} onPress={handleDiscard} />
+  );
   const footer = canSave ? (
     <>
       {!hasLargeText && nameField}
       {nameForm.hasSaveFailed && <InlineBanner tone="danger" message={t('storage.saveFailed')} />}
       <ButtonRow>
-        <ActionButton variant="secondary" label={t('common.discard')} onPress={handleDiscard} />
+        {!hasLargeText && discardButton}
         <ActionButton icon={StarIcon} label={t('summary.save')} onPress={nameForm.submit} />
       </ButtonRow>
     </>
@@ -111,7 +116,7 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
       {canSave && hasLargeText && nameField}
       <MetricRow>
         <MetricTile
-          value={formatDistance(path.distanceM, language)}
+          value={formatDistance(shownDistanceM, language)}
           label={t('summary.distance')}
         />
         <MetricTile
@@ -123,6 +128,7 @@ export function WalkSummaryScreen({ walk, ending }: WalkSummaryScreenProps) {
           label={t('summary.checkIns', { count: checkInCount })}
         />
       </MetricRow>
+      {canSave && hasLargeText && discardButton}
       {!canSave && <InlineBanner tone="neutral" message={t('summary.tooShort')} />}
     </MapLayout>
   );
