@@ -56,7 +56,7 @@ export function RouteSketch({
       onResponderMove={handleTouch}
       style={[StyleSheet.absoluteFill, styles.sketch, { backgroundColor: palette.mapLand }]}
     >
-      {!viewport && (
+      {!viewport && visibleHeight > MAX_MARGIN && (
         <View style={{ marginTop: insets.top, marginBottom: insets.bottom }}>
           <AppIcon icon={MapIcon} color="inputBorder" size={32} />
         </View>

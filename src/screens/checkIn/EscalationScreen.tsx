@@ -80,6 +80,6 @@ export function EscalationScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
-  title: { maxWidth: 300 },
+  title: { maxWidth: 280 },
   finishButton: { paddingHorizontal: SPACING.lg },
 });
