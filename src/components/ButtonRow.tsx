@@ -1,4 +1,4 @@
-// Lays buttons or tiles side by side, and wraps them when their text does not fit.
+// Lays buttons side by side, and wraps them when their text does not fit.
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';

@@ -9,7 +9,6 @@ export function usePhoneSetup() {
   const setup = useStore(useServices().phoneSetup.store);
   const readiness = getReadiness(setup, useContact() !== null);
   return {
-    setup,
     readiness,
     problems: listSetupProblems(readiness),
     walkBlocker: findWalkBlocker(readiness),
